@@ -1,0 +1,21 @@
+from django.urls import include, path
+
+from fairday.api.health import HealthView
+
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("", include("fairday.api.accounts.urls")),
+    path("", include("fairday.api.bookings.urls")),
+    path("", include("fairday.api.directory.urls")),
+    path("", include("fairday.api.exports.urls")),
+    path("", include("fairday.api.fairs.urls")),
+    path("", include("fairday.api.imports.urls")),
+    path("", include("fairday.api.invitations.urls")),
+    path("", include("fairday.api.notifications.urls")),
+    path("", include("fairday.api.planning.urls")),
+    path("", include("fairday.api.reports.urls")),
+    path("", include("fairday.api.resumes.urls")),
+    path("", include("fairday.api.schools.urls")),
+    path("", include("fairday.api.slots.urls")),
+    path("", include("fairday.api.students.urls")),
+]

@@ -1,0 +1,44 @@
+"""Per-device bearer tokens with a sliding expiry."""
+
+import hashlib
+import secrets
+from datetime import timedelta
+
+from django.utils import timezone
+
+from fairday.errors import AuthenticationError
+from fairday.limits import TOKEN_IDLE_LIFETIME
+from fairday.models.accounts import User
+from fairday.models.credentials import DeviceToken
+
+# Bounds the expiry updates to one write per token and interval.
+EXPIRY_REFRESH_INTERVAL = timedelta(hours=1)
+
+
+def compute_digest(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def issue_token(user: User) -> str:
+    token = secrets.token_urlsafe(32)
+    DeviceToken.objects.create(
+        user=user, digest=compute_digest(token), expires_at=timezone.now() + TOKEN_IDLE_LIFETIME
+    )
+    return token
+
+
+def authenticate_token(token: str) -> DeviceToken:
+    """Return the unexpired record of `token` and extend its expiry."""
+    now = timezone.now()
+    try:
+        device_token = DeviceToken.objects.select_related("user").get(
+            digest=compute_digest(token), expires_at__gt=now
+        )
+    except DeviceToken.DoesNotExist:
+        raise AuthenticationError("invalid_token", "bearer token is unknown or expired") from None
+
+    extended_expiry = now + TOKEN_IDLE_LIFETIME
+    if extended_expiry - device_token.expires_at > EXPIRY_REFRESH_INTERVAL:
+        device_token.expires_at = extended_expiry
+        DeviceToken.objects.filter(id=device_token.id).update(expires_at=extended_expiry)
+    return device_token
