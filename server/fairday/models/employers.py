@@ -4,6 +4,13 @@ from django.db import models
 from fairday.limits import MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_URL_LENGTH
 from fairday.models.accounts import School
 from fairday.models.base import UUIDModel
+from fairday.normalization import normalize_spelling
+
+
+def normalize_employer_name(name: str) -> str:
+    """Return the key under which two spellings of `name` are the same employer."""
+    # Names made only of punctuation would otherwise all share the empty key.
+    return normalize_spelling(name) or name.strip()
 
 
 class PositionType(models.TextChoices):
@@ -18,6 +25,10 @@ class Employer(UUIDModel):
     # could then read the résumés shared at this school's fairs.
     school = models.ForeignKey(School, models.PROTECT, related_name="employers")
     name = models.CharField(max_length=MAX_NAME_LENGTH)
+    # The name and division cells of the last import; blank for an employer added by hand. They
+    # let a later import find the employer after `name` was edited or gained a division.
+    imported_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True, default="")
+    imported_division = models.CharField(max_length=MAX_NAME_LENGTH, blank=True, default="")
     logo = models.FileField(upload_to="images", blank=True)
     description = models.TextField(max_length=MAX_DESCRIPTION_LENGTH, blank=True)
     industries = ArrayField(models.CharField(max_length=MAX_NAME_LENGTH), default=list, blank=True)
