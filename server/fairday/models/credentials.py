@@ -4,6 +4,8 @@ from fairday.models.accounts import Role, School, User
 from fairday.models.base import UUIDModel
 from fairday.models.employers import Employer
 
+MAX_PUSH_TOKEN_LENGTH = 255
+
 
 class DeviceToken(UUIDModel):
     """The bearer token of one signed-in device. Only its SHA-256 digest is stored."""
@@ -11,7 +13,16 @@ class DeviceToken(UUIDModel):
     user = models.ForeignKey(User, models.CASCADE, related_name="device_tokens")
     digest = models.CharField(max_length=64, unique=True)
     expires_at = models.DateTimeField()
-    push_token = models.CharField(max_length=255, blank=True)
+    push_token = models.CharField(max_length=MAX_PUSH_TOKEN_LENGTH, blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["push_token"],
+                condition=~models.Q(push_token=""),
+                name="device_token_push_token_unique",
+            )
+        ]
 
 
 class InviteCode(UUIDModel):
@@ -31,3 +42,19 @@ class InviteCode(UUIDModel):
                 name="invite_code_employer_matches_role",
             )
         ]
+
+
+class PasswordResetCode(UUIDModel):
+    """The latest code requested for an email, whether or not that email has an account."""
+
+    email_digest = models.CharField(max_length=64, unique=True)
+    code_digest = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+
+
+class AttemptCounter(UUIDModel):
+    """The attempts of one email or client address under one rate limit, until `expires_at`."""
+
+    key_digest = models.CharField(max_length=64, unique=True)
+    attempt_count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField()

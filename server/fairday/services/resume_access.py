@@ -1,0 +1,27 @@
+from collections.abc import Iterable
+
+from django.db import transaction
+
+from fairday.models.accounts import User
+from fairday.models.resumes import Resume, ResumeAccess
+
+
+@transaction.atomic
+def record_resume_access(*, reader: User, resumes: Iterable[Resume]) -> None:
+    """Log that `reader` opened each of `resumes`. A student's own downloads are not logged."""
+    owner_ids = {resume.user_id for resume in resumes} - {reader.id}
+    if not owner_ids:
+        return
+
+    organization = reader.school or reader.recruiter.employer
+    # The lock skips a student whose account is being deleted, which would fail the insert.
+    students = User.objects.filter(id__in=owner_ids).order_by("id").select_for_update(no_key=True)
+    ResumeAccess.objects.bulk_create(
+        ResumeAccess(
+            student_id=student_id,
+            reader=reader,
+            reader_role=reader.role,
+            organization_name=organization.name,
+        )
+        for student_id in students.values_list("id", flat=True)
+    )
