@@ -49,6 +49,10 @@ class Slot(UUIDModel):
     def ends_at(self) -> datetime:
         return self.starts_at + timedelta(minutes=self.minutes)
 
+    @property
+    def has_started(self) -> bool:
+        return timezone.now() >= self.starts_at
+
 
 class Booking(UUIDModel):
     slot = models.ForeignKey(Slot, models.PROTECT, related_name="bookings")

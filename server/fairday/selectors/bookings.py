@@ -1,9 +1,26 @@
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
 from django.db.models import QuerySet
 
 from fairday.models.accounts import Role, User
-from fairday.models.bookings import Booking
+from fairday.models.bookings import Booking, BookingState
 from fairday.selectors.fairs import get_recruiter_fair_employers
+from fairday.selectors.slots import SLOT_DETAIL_RELATIONS
 from fairday.selectors.students import get_linked_students
+
+
+class HeldBooking(NamedTuple):
+    """The values that the booking rules read from a booking in the state `booked`."""
+
+    slot_id: UUID
+    fair_employer_id: UUID
+    fair_id: UUID
+    starts_at: datetime
+    ends_at: datetime
 
 
 def get_visible_bookings(user: User) -> QuerySet[Booking]:
@@ -12,3 +29,20 @@ def get_visible_bookings(user: User) -> QuerySet[Booking]:
     if user.role == Role.COUNSELOR:
         return Booking.objects.filter(student__in=get_linked_students(user))
     return Booking.objects.filter(student=user)
+
+
+def select_booking_details(bookings: QuerySet[Booking]) -> QuerySet[Booking]:
+    """Join everything that a response, a notice or a calendar event shows about a booking."""
+    slot_relations = [f"slot__{relation}" for relation in SLOT_DETAIL_RELATIONS]
+    return bookings.select_related("student", "resume", "evaluation", *slot_relations)
+
+
+def get_held_bookings(student_ids: Collection[UUID]) -> defaultdict[UUID, list[HeldBooking]]:
+    """Return the held bookings at all fairs, keyed by student id."""
+    rows = Booking.objects.filter(student__in=student_ids, state=BookingState.BOOKED).values_list(
+        "student", "slot", "fair_employer", "fair_employer__fair", "starts_at", "ends_at"
+    )
+    held_bookings = defaultdict(list)
+    for row in rows:
+        held_bookings[row[0]].append(HeldBooking(*row[1:]))
+    return held_bookings
