@@ -49,3 +49,12 @@ class FairEmployer(UUIDModel):
         constraints = [
             models.UniqueConstraint(fields=["fair", "employer"], name="fair_employer_unique")
         ]
+
+
+class DirectorySnapshot(models.Model):
+    """The rendered directory of a fair, shared by all server processes."""
+
+    fair = models.OneToOneField(Fair, models.CASCADE, primary_key=True, related_name="+")
+    # The `Fair.revision` that `gzip_body` was rendered at; 0 before the first rendering.
+    revision = models.PositiveIntegerField(default=0)
+    gzip_body = models.BinaryField()
