@@ -4,6 +4,7 @@ from django.utils import timezone
 from fairday.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from fairday.models.accounts import User
 from fairday.models.base import UUIDModel
+from fairday.models.bookings import Booking
 from fairday.models.employers import Employer
 from fairday.models.fairs import Fair
 
@@ -30,6 +31,9 @@ class Notification(UUIDModel):
     created_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True)
 
+    class Meta:
+        indexes = [models.Index(fields=["user", "-created_at"], name="notification_inbox_order")]
+
 
 class Announcement(UUIDModel):
     fair = models.ForeignKey(Fair, models.PROTECT, related_name="announcements")
@@ -51,5 +55,16 @@ class OutboxMessage(UUIDModel):
     title = models.TextField()
     body = models.TextField()
     calendar_attachment = models.TextField(blank=True)
+    # Set on a reminder, which is discarded once this booking has started or is cancelled.
+    booking = models.ForeignKey(Booking, models.CASCADE, null=True, related_name="+")
+    # Bulk messages are sent last, so that an announcement delays no reminder or reset code.
+    is_bulk = models.BooleanField(default=False)
     attempt_count = models.PositiveSmallIntegerField(default=0)
-    next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)
+    next_attempt_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["transport", "is_bulk", "next_attempt_at"], name="outbox_message_send_order"
+            )
+        ]
