@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import models
 
 from fairday.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
@@ -13,9 +15,17 @@ class SyncedRecord(UUIDModel):
     fair_employer = models.ForeignKey(FairEmployer, models.PROTECT, related_name="%(class)ss")
     deleted = models.BooleanField(default=False)
     updated_at = models.DateTimeField()
+    # The furthest future time that a device sent as `updated_at`. A retry of that write repeats
+    # the value, and would otherwise be clamped to a later time and replace the edits made since.
+    claimed_future_time = models.DateTimeField(null=True)
 
     class Meta:
         abstract = True
+
+    @property
+    def sync_key(self) -> UUID:
+        """The value that is equal for all versions of one record of one user."""
+        return self.id
 
 
 class Favorite(SyncedRecord):
@@ -25,6 +35,10 @@ class Favorite(SyncedRecord):
         constraints = [
             models.UniqueConstraint(fields=["user", "fair_employer"], name="favorite_unique")
         ]
+
+    @property
+    def sync_key(self) -> UUID:
+        return self.fair_employer_id
 
 
 class Note(SyncedRecord):
