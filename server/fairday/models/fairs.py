@@ -58,3 +58,6 @@ class DirectorySnapshot(models.Model):
     # The `Fair.revision` that `gzip_body` was rendered at; 0 before the first rendering.
     revision = models.PositiveIntegerField(default=0)
     gzip_body = models.BinaryField()
+
+    def __str__(self) -> str:
+        return f"directory of fair {self.fair_id} at revision {self.revision}"

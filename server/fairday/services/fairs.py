@@ -1,0 +1,73 @@
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import F, Q
+from django.utils import timezone
+
+from fairday.errors import ConflictError, InvalidInputError
+from fairday.models.accounts import User
+from fairday.models.fairs import Fair
+from fairday.selectors.fairs import get_active_fair_employers
+from fairday.selectors.slots import get_fair_slots
+from fairday.services.cancellations import delete_future_slots
+from fairday.services.directory_notices import notify_fair_cancelled
+from fairday.services.locks import lock_fair
+from fairday.services.model_fields import assign_fields
+from fairday.services.revisions import increment_fair_revisions
+
+
+def create_fair(*, counselor: User, values: dict[str, Any]) -> Fair:
+    fair = Fair(school_id=counselor.school_id, **values)
+    validate_ends_after_start(fair)
+    fair.save()
+    return fair
+
+
+@transaction.atomic
+def update_fair(*, fair_id: UUID, values: dict[str, Any]) -> None:
+    fair = lock_fair(fair_id)
+    assign_fields(fair, values)
+    validate_ends_after_start(fair)
+    validate_hours_cover_slots(fair)
+    fair.save(update_fields=values)
+    increment_fair_revisions([fair.id])
+
+
+@transaction.atomic
+def delete_fair(*, fair_id: UUID) -> None:
+    fair = lock_fair(fair_id)
+    fair_employers = get_active_fair_employers().filter(fair=fair)
+    cancelled_bookings = delete_future_slots(fair_employers=fair_employers)
+    notify_fair_cancelled(
+        fair=fair, fair_employers=list(fair_employers), cancelled_bookings=cancelled_bookings
+    )
+    fair.deleted_at = timezone.now()
+    fair.save(update_fields=["deleted_at"])
+    increment_fair_revisions([fair.id])
+
+
+def validate_ends_after_start(fair: Fair) -> None:
+    if fair.ends_at <= fair.starts_at:
+        raise InvalidInputError(
+            "fair_ends_before_start",
+            f"endsAt must be after startsAt {fair.starts_at.isoformat()}, "
+            f"got {fair.ends_at.isoformat()}",
+            field_name="ends_at",
+        )
+
+
+def validate_hours_cover_slots(fair: Fair) -> None:
+    excluded_slot_count = (
+        get_fair_slots(fair)
+        .alias(slot_end=F("starts_at") + F("minutes") * timedelta(minutes=1))
+        .filter(Q(starts_at__lt=fair.starts_at) | Q(slot_end__gt=fair.ends_at))
+        .count()
+    )
+    if excluded_slot_count:
+        raise ConflictError(
+            "fair_hours_exclude_slots",
+            f"startsAt {fair.starts_at.isoformat()} and endsAt {fair.ends_at.isoformat()} "
+            f"exclude {excluded_slot_count} of the fair's slots",
+        )
