@@ -1,10 +1,12 @@
 """Production settings. Every deployment-specific value comes from the environment."""
 
+import os
 from pathlib import Path
 from typing import Any
 
 import django_stubs_ext
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 # Makes Django's generic classes subscriptable at runtime, as the type annotations require.
 django_stubs_ext.monkeypatch()
@@ -12,7 +14,14 @@ django_stubs_ext.monkeypatch()
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
-SECRET_KEY = env.str("SECRET_KEY")
+REQUIRED_VARIABLES = ["ALLOWED_HOSTS", "DATABASE_URL", "EMAIL_URL", "REDIS_URL", "SECRET_KEY"]
+if missing_variables := [name for name in REQUIRED_VARIABLES if not os.environ.get(name)]:
+    raise ImproperlyConfigured(
+        f"required environment variables are unset or empty: {', '.join(missing_variables)}"
+    )
+
+# django-environ would read a random key that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ["SECRET_KEY"]
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 REDIS_URL = env.str("REDIS_URL")
 
@@ -26,6 +35,10 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "fairday.api.body_limits.middleware.BodyLimitMiddleware",
+    "fairday.api.compression.JsonGZipMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
 ROOT_URLCONF = "config.urls"
@@ -34,12 +47,19 @@ USE_I18N = False
 
 # Database
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=8),
-    "timeout": 5,
+DATABASES = {"default": {**env.db_url("DATABASE_URL"), "ENGINE": "config.postgresql"}}
+DATABASES["default"]["OPTIONS"] = {
+    "connect_timeout": 2,
+    # In milliseconds. Bounds the wait on a connection whose host has stopped responding.
+    "tcp_user_timeout": 5000,
+    "pool": {
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=8),
+        "timeout": 10,
+        # The next request reconnects. The pool's own backoff would outlast the outage.
+        "reconnect_timeout": 1,
+    },
+    **DATABASES["default"].get("OPTIONS", {}),
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -67,11 +87,17 @@ STORAGES: dict[str, dict[str, Any]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
 }
 if "S3_BUCKET_NAME" in env:
+    from botocore.config import Config
+
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": env.str("S3_BUCKET_NAME"),
             "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            # boto3's default timeouts and retries would hold a request for minutes in an outage.
+            "client_config": Config(
+                connect_timeout=2, read_timeout=10, retries={"total_max_attempts": 2}
+            ),
         },
     }
 
@@ -84,22 +110,35 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Fairday <fairday@loc
 # Background tasks and live updates
 
 CELERY_BROKER_URL = REDIS_URL
-CELERY_TASK_IGNORE_RESULT = True
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {"hosts": [REDIS_URL]},
     },
 }
+EVENT_SENDER = "fairday.event_buffer.buffer_event"
+PUSH_SENDER = env.str("PUSH_SENDER", default="fairday.push.ChannelsPushSender")
+# Bounds how long a WebSocket outlives a deleted token whose revocation event was lost.
+SOCKET_TOKEN_CHECK_SECONDS = 300
 
 # API
 
+CACHES = {
+    "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
+    "user_throttle": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "LOCATION": "user_throttle",
+        "OPTIONS": {"MAX_ENTRIES": 20_000},
+    },
+}
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["fairday.api.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["fairday.api.json_parser.Utf8JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "fairday.api.schema.ErrorAwareSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["fairday.api.user_throttle.UserThrottle"],
+    "DEFAULT_THROTTLE_RATES": {"user": env.str("USER_THROTTLE_RATE", default="1200/minute")},
     "EXCEPTION_HANDLER": "fairday.api.error_responses.handle_api_exception",
     "NUM_PROXIES": env.int("NUM_PROXIES", default=1),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
@@ -110,7 +149,13 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "0.1.0",
     "CAMELIZE_NAMES": True,
     "COMPONENT_SPLIT_REQUEST": True,
-    "ENUM_NAME_OVERRIDES": {"Role": "fairday.models.accounts.Role"},
+    "ENUM_NAME_OVERRIDES": {
+        "ImportErrorCode": "fairday.importing.problems.ImportErrorCode",
+        "ImportField": "fairday.importing.fields.ImportField",
+        "ImportWarningCode": "fairday.importing.problems.ImportWarningCode",
+        "InvitedRole": "fairday.api.invitations.serializers.INVITED_ROLES",
+        "Role": "fairday.models.accounts.Role",
+    },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
         "drf_spectacular.hooks.postprocess_schema_enums",
@@ -120,9 +165,18 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "formatters": {
+        "plain": {
+            "class": "config.log_formatting.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["stderr"], "level": "WARNING"},
-    # Django logs every 4xx response at WARNING; a booking rush answers thousands of 409s.
-    "loggers": {"django.request": {"level": "ERROR"}},
+    "loggers": {
+        # Django logs every 4xx response at WARNING; a booking rush answers thousands of 409s.
+        "django.request": {"level": "ERROR"},
+        # pypdf's warnings quote the content of the résumé that it parses.
+        "pypdf": {"level": "CRITICAL"},
+    },
 }

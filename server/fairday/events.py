@@ -6,21 +6,28 @@ from uuid import UUID
 from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
+from django.conf import settings
 from django.db import transaction
+from django.utils.module_loading import import_string
+
+# The consumer closes its socket on this event instead of forwarding it.
+TOKEN_REVOKED_EVENT = {"type": "token_revoked"}
 
 
-def get_group_name(scope: Literal["fair", "employer", "user"], record_id: UUID) -> str:
+def get_group_name(scope: Literal["fair", "employer", "user", "device"], record_id: UUID) -> str:
     return f"{scope}.{record_id}"
 
 
 def send_event(group_name: str, event: dict[str, str]) -> None:
+    """Send `event` now, in the caller's thread, and raise if the channel layer is unreachable."""
     group_send = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
     group_send(group_name, {"type": "forward.event", "event": event})
 
 
 def publish_event(group_name: str, event: dict[str, str]) -> None:
-    """Send `event` after the current transaction commits. A failed send is only logged."""
-    transaction.on_commit(lambda: send_event(group_name, event), robust=True)
+    """Pass `event` to the EVENT_SENDER function after the current transaction commits."""
+    event_sender = import_string(settings.EVENT_SENDER)
+    transaction.on_commit(lambda: event_sender(group_name, event), robust=True)
 
 
 def publish_directory_changed(fair_id: UUID) -> None:
@@ -49,3 +56,7 @@ def publish_employer_bookings_changed(employer_id: UUID) -> None:
 
 def publish_notifications_changed(user_id: UUID) -> None:
     publish_event(get_group_name("user", user_id), {"type": "notifications_changed"})
+
+
+def publish_token_revoked(device_token_id: UUID) -> None:
+    publish_event(get_group_name("device", device_token_id), TOKEN_REVOKED_EVENT)

@@ -6,33 +6,39 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('fairday', '0005_claimed_future_time'),
+        ("fairday", "0005_claimed_future_time"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='outboxmessage',
-            name='booking',
-            field=models.ForeignKey(null=True, on_delete=django.db.models.deletion.CASCADE, related_name='+', to='fairday.booking'),
+            model_name="outboxmessage",
+            name="booking",
+            field=models.ForeignKey(
+                null=True,
+                on_delete=django.db.models.deletion.CASCADE,
+                related_name="+",
+                to="fairday.booking",
+            ),
         ),
         migrations.AddField(
-            model_name='outboxmessage',
-            name='is_bulk',
+            model_name="outboxmessage",
+            name="is_bulk",
             field=models.BooleanField(default=False),
         ),
         migrations.AlterField(
-            model_name='outboxmessage',
-            name='next_attempt_at',
+            model_name="outboxmessage",
+            name="next_attempt_at",
             field=models.DateTimeField(default=django.utils.timezone.now),
         ),
         migrations.AddIndex(
-            model_name='notification',
-            index=models.Index(fields=['user', '-created_at'], name='notification_inbox_order'),
+            model_name="notification",
+            index=models.Index(fields=["user", "-created_at"], name="notification_inbox_order"),
         ),
         migrations.AddIndex(
-            model_name='outboxmessage',
-            index=models.Index(fields=['transport', 'is_bulk', 'next_attempt_at'], name='outbox_message_send_order'),
+            model_name="outboxmessage",
+            index=models.Index(
+                fields=["transport", "is_bulk", "next_attempt_at"], name="outbox_message_send_order"
+            ),
         ),
     ]

@@ -28,6 +28,8 @@ class Notification(UUIDModel):
     body = models.TextField()
     fair = models.ForeignKey(Fair, models.PROTECT, related_name="+")
     employer = models.ForeignKey(Employer, models.PROTECT, null=True, related_name="+")
+    # Set only on a reminder.
+    booking = models.ForeignKey(Booking, models.CASCADE, null=True, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True)
 
