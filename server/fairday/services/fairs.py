@@ -1,9 +1,7 @@
-from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F, Q
 from django.utils import timezone
 
 from fairday.errors import ConflictError, InvalidInputError
@@ -59,11 +57,9 @@ def validate_ends_after_start(fair: Fair) -> None:
 
 
 def validate_hours_cover_slots(fair: Fair) -> None:
-    excluded_slot_count = (
-        get_fair_slots(fair)
-        .alias(slot_end=F("starts_at") + F("minutes") * timedelta(minutes=1))
-        .filter(Q(starts_at__lt=fair.starts_at) | Q(slot_end__gt=fair.ends_at))
-        .count()
+    excluded_slot_count = sum(
+        slot.starts_at < fair.starts_at or slot.ends_at > fair.ends_at
+        for slot in get_fair_slots(fair)
     )
     if excluded_slot_count:
         raise ConflictError(
