@@ -10,4 +10,4 @@ PATH_SEPARATORS = re.compile(r"[/\\]")
 def sanitize_file_name(file_name: str) -> str:
     """Return `file_name` as one path segment, such as "Fall-Winter.csv" for "Fall/Winter.csv"."""
     visible_name = INVISIBLE_CHARACTERS.sub("", file_name)
-    return PATH_SEPARATORS.sub("-", visible_name.strip("./\\ "))
+    return PATH_SEPARATORS.sub("-", visible_name.lstrip("./\\ "))

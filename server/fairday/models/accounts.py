@@ -36,6 +36,11 @@ class User(UUIDModel, AbstractBaseUser):
 
     USERNAME_FIELD = "email"
 
+    @property
+    def organization_name(self) -> str:
+        """The name of the user's school or, for a recruiter, employer."""
+        return self.school.name if self.school else self.recruiter.employer.name
+
 
 class Recruiter(UUIDModel):
     user = models.OneToOneField(User, models.CASCADE, related_name="recruiter")

@@ -9,8 +9,8 @@ from fairday.models.base import UUIDModel
 MAX_FILE_NAME_LENGTH = 255
 
 
-def generate_resume_path(resume: models.Model, file_name: str) -> str:
-    """Return a random storage path. `file_name` is ignored, as it usually names the student."""
+def generate_resume_path(*upload_to_arguments: object) -> str:
+    """Return a random storage path, because the uploaded name usually names the student."""
     return f"resumes/{uuid.uuid4().hex}.pdf"
 
 

@@ -1,9 +1,10 @@
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 
 from fairday.models.accounts import Role, User
-from fairday.models.bookings import BookingState
+from fairday.models.bookings import Booking, BookingState
 from fairday.models.resumes import Resume
 from fairday.selectors.bookings import get_visible_bookings
+from fairday.selectors.fairs import get_active_fair_employers
 from fairday.selectors.students import get_linked_students
 
 
@@ -14,3 +15,28 @@ def get_readable_resumes(user: User) -> QuerySet[Resume]:
     if user.role == Role.COUNSELOR:
         return Resume.objects.filter(user__in=get_linked_students(user))
     return Resume.objects.filter(user=user)
+
+
+def get_resume_readers(student: User) -> list[User]:
+    """Return the other users for whom `get_readable_resumes` holds the résumé of `student`."""
+    if not Resume.objects.filter(user=student).exists():
+        return []
+
+    recruiter_user_ids = (
+        Booking.objects.filter(
+            resume__user=student,
+            fair_employer__in=get_active_fair_employers(),
+            fair_employer__employer__recruiters__user__created_at__lte=F(
+                "fair_employer__fair__ends_at"
+            ),
+        )
+        .exclude(state=BookingState.CANCELLED)
+        .values("fair_employer__employer__recruiters__user")
+    )
+    users = User.objects.select_related("school", "recruiter__employer").order_by(
+        "recruiter__employer__name", "display_name"
+    )
+    readers = list(users.filter(id__in=recruiter_user_ids))
+    if student.counselor_sharing_enabled:
+        readers += users.filter(role=Role.COUNSELOR, school=student.school_id)
+    return readers

@@ -13,7 +13,6 @@ def record_resume_access(*, reader: User, resumes: Iterable[Resume]) -> None:
     if not owner_ids:
         return
 
-    organization = reader.school or reader.recruiter.employer
     # The lock skips a student whose account is being deleted, which would fail the insert.
     students = User.objects.filter(id__in=owner_ids).order_by("id").select_for_update(no_key=True)
     ResumeAccess.objects.bulk_create(
@@ -21,7 +20,7 @@ def record_resume_access(*, reader: User, resumes: Iterable[Resume]) -> None:
             student_id=student_id,
             reader=reader,
             reader_role=reader.role,
-            organization_name=organization.name,
+            organization_name=reader.organization_name,
         )
         for student_id in students.values_list("id", flat=True)
     )

@@ -4,9 +4,10 @@ import hashlib
 import secrets
 from datetime import timedelta
 
+from django.db import IntegrityError, transaction
 from django.utils import timezone
 
-from fairday.errors import AuthenticationError
+from fairday.errors import AuthenticationError, ConflictError
 from fairday.limits import TOKEN_IDLE_LIFETIME
 from fairday.models.accounts import User
 from fairday.models.credentials import DeviceToken
@@ -42,3 +43,19 @@ def authenticate_token(token: str) -> DeviceToken:
         device_token.expires_at = extended_expiry
         DeviceToken.objects.filter(id=device_token.id).update(expires_at=extended_expiry)
     return device_token
+
+
+@transaction.atomic
+def set_push_token(*, device_token: DeviceToken, push_token: str | None) -> None:
+    """Assign `push_token` to `device_token` alone; None clears it.
+
+    A phone keeps its push token across accounts, and must stop getting the previous one's pushes.
+    """
+    if push_token:
+        DeviceToken.objects.filter(push_token=push_token).update(push_token="")
+    try:
+        DeviceToken.objects.filter(id=device_token.id).update(push_token=push_token or "")
+    except IntegrityError:
+        raise ConflictError(
+            "push_token_conflict", "pushToken was assigned by a concurrent request"
+        ) from None

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fairday.api.resumes.views import OwnResumeView, ResumeAccessView, ResumeFileView
+
+urlpatterns = [
+    path("me/resume", OwnResumeView.as_view()),
+    path("me/resume/access", ResumeAccessView.as_view()),
+    path("resumes/<uuid:resume_id>/file", ResumeFileView.as_view()),
+]

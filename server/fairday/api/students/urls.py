@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fairday.api.students.views import StudentListView
+
+urlpatterns = [path("students", StudentListView.as_view())]
