@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fairday.api.exports.views import BookingsCsvView, ResumesZipView
+
+urlpatterns = [
+    path("fairs/<uuid:fair_id>/bookings.csv", BookingsCsvView.as_view()),
+    path("fairs/<uuid:fair_id>/resumes.zip", ResumesZipView.as_view()),
+]
