@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fairday.api.reports.views import FairReportView
+
+urlpatterns = [path("fairs/<uuid:fair_id>/report", FairReportView.as_view())]
