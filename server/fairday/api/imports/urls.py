@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fairday.api.imports.views import EmployerImportView, ImportTemplateView
+
+urlpatterns = [
+    path("fairs/<uuid:fair_id>/employers/import", EmployerImportView.as_view()),
+    path("employers/import-template.csv", ImportTemplateView.as_view()),
+]
