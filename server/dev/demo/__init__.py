@@ -1,0 +1,1 @@
+"""The fictional schools, fairs and users that `python -m dev.prepare` seeds."""
