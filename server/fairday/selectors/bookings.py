@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from fairday.models.accounts import Role, User
 from fairday.models.bookings import Booking, BookingState
@@ -16,6 +16,7 @@ from fairday.selectors.students import get_linked_students
 class HeldBooking(NamedTuple):
     """The values that the booking rules read from a booking in the state `booked`."""
 
+    id: UUID
     slot_id: UUID
     fair_employer_id: UUID
     fair_id: UUID
@@ -31,16 +32,45 @@ def get_visible_bookings(user: User) -> QuerySet[Booking]:
     return Booking.objects.filter(student=user)
 
 
+def filter_bookings(
+    bookings: QuerySet[Booking],
+    *,
+    fair_id: UUID | None = None,
+    student_id: UUID | None = None,
+    search: str = "",
+) -> QuerySet[Booking]:
+    if fair_id:
+        bookings = bookings.filter(fair_employer__fair=fair_id)
+    if student_id:
+        bookings = bookings.filter(student=student_id)
+    for word in search.split():
+        bookings = bookings.filter(
+            Q(student__display_name__unaccent__icontains=word)
+            | Q(fair_employer__employer__name__unaccent__icontains=word)
+        )
+    return bookings
+
+
+def get_calendar_bookings(student: User, fair_id: UUID) -> QuerySet[Booking]:
+    bookings = filter_bookings(get_visible_bookings(student), fair_id=fair_id)
+    active_bookings = bookings.exclude(state=BookingState.CANCELLED)
+    return select_booking_details(active_bookings).order_by("starts_at")
+
+
 def select_booking_details(bookings: QuerySet[Booking]) -> QuerySet[Booking]:
     """Join everything that a response, a notice or a calendar event shows about a booking."""
     slot_relations = [f"slot__{relation}" for relation in SLOT_DETAIL_RELATIONS]
     return bookings.select_related("student", "resume", "evaluation", *slot_relations)
 
 
+def get_detailed_booking(booking_id: UUID) -> Booking:
+    return select_booking_details(Booking.objects.all()).get(id=booking_id)
+
+
 def get_held_bookings(student_ids: Collection[UUID]) -> defaultdict[UUID, list[HeldBooking]]:
     """Return the held bookings at all fairs, keyed by student id."""
     rows = Booking.objects.filter(student__in=student_ids, state=BookingState.BOOKED).values_list(
-        "student", "slot", "fair_employer", "fair_employer__fair", "starts_at", "ends_at"
+        "student", "id", "slot", "fair_employer", "fair_employer__fair", "starts_at", "ends_at"
     )
     held_bookings = defaultdict(list)
     for row in rows:

@@ -1,12 +1,31 @@
+from uuid import UUID
+
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from fairday.models.accounts import Recruiter, User
+from fairday.models.accounts import User
 from fairday.models.bookings import Slot
-from fairday.models.fairs import Fair, FairEmployer
+from fairday.models.fairs import Fair
 from fairday.selectors.fairs import get_recruiter_fair_employers
 
 SLOT_DETAIL_RELATIONS = ["fair_employer__fair", "fair_employer__employer", "recruiter__user"]
+# Selecting only these columns of the six tables shortens the costliest query of a booking.
+SLOT_DETAIL_FIELDS = [
+    "starts_at",
+    "minutes",
+    "capacity",
+    "booked_count",
+    "fair_employer__booking_enabled",
+    "fair_employer__booth_code",
+    "fair_employer__employer__name",
+    "fair_employer__fair__booking_enabled",
+    "fair_employer__fair__name",
+    "fair_employer__fair__venue",
+    "fair_employer__fair__starts_at",
+    "fair_employer__fair__ends_at",
+    "fair_employer__fair__timezone",
+    "recruiter__user__display_name",
+]
 
 
 def get_active_slots() -> QuerySet[Slot]:
@@ -14,23 +33,20 @@ def get_active_slots() -> QuerySet[Slot]:
 
 
 def get_detailed_slots() -> QuerySet[Slot]:
-    """Return the active slots with everything that the booking rules and notices read."""
-    return get_active_slots().select_related(*SLOT_DETAIL_RELATIONS)
+    """Return the active slots with what a booking's rules, response and mail read."""
+    return get_active_slots().select_related(*SLOT_DETAIL_RELATIONS).only(*SLOT_DETAIL_FIELDS)
 
 
 def get_future_slots() -> QuerySet[Slot]:
     return get_active_slots().filter(starts_at__gt=timezone.now()).select_related("fair_employer")
 
 
-def get_fair_slots(fair: Fair) -> QuerySet[Slot]:
-    return get_active_slots().filter(fair_employer__fair=fair, fair_employer__deleted_at=None)
+def get_fair_slots(fair: Fair, *, employer_id: UUID | None = None) -> QuerySet[Slot]:
+    slots = get_active_slots().filter(fair_employer__fair=fair, fair_employer__deleted_at=None)
+    if employer_id:
+        slots = slots.filter(fair_employer__employer=employer_id)
+    return slots.select_related("fair_employer", "recruiter__user").order_by("starts_at", "id")
 
 
 def get_managed_slots(recruiter_user: User) -> QuerySet[Slot]:
     return get_active_slots().filter(fair_employer__in=get_recruiter_fair_employers(recruiter_user))
-
-
-def is_recruiter_in_directory(fair_employer: FairEmployer, recruiter: Recruiter) -> bool:
-    return get_active_slots().filter(
-        fair_employer=fair_employer, recruiter=recruiter
-    ).exists() or fair_employer.present_recruiters.contains(recruiter)

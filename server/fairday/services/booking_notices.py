@@ -3,10 +3,28 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
+from fairday.exporting.calendar import format_location, render_calendar
 from fairday.formatting import format_local_date, format_local_time
 from fairday.models.bookings import Booking, Slot
 from fairday.models.notifications import Notification, NotificationKind
-from fairday.services.notifications import queue_notifications
+from fairday.services.notifications import queue_email, queue_notifications
+
+
+def queue_booking_confirmation(student_id: UUID, booking: Booking) -> None:
+    template_values = get_template_values(booking.slot)
+    body = (
+        "You're meeting {employer} at {fair}.\n\n"
+        "When: {date} at {time}\n"
+        "Where: {location}\n\n"
+        "{employer} can now open your résumé. If you can't make it, cancel in My day so that "
+        "another student can take the time."
+    )
+    queue_email(
+        user_id=student_id,
+        subject="You're booked with {employer} at {time}".format_map(template_values),
+        body=body.format_map(template_values),
+        calendar_attachment=render_calendar(booking.slot.fair_employer.fair, [booking]),
+    )
 
 
 def notify_cancelled_by_employer(bookings: Sequence[Booking]) -> None:
@@ -58,6 +76,7 @@ def get_template_values(slot: Slot) -> Mapping[str, str]:
     return {
         "employer": slot.fair_employer.employer.name,
         "fair": fair.name,
+        "location": format_location(slot.fair_employer),
         "date": format_local_date(slot.starts_at, fair.timezone),
         "time": format_local_time(slot.starts_at, fair.timezone),
     }

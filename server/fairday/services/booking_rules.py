@@ -83,6 +83,11 @@ def validate_booking_limit(
         )
 
 
+def validate_cancellation(booking: Booking) -> None:
+    validate_booking_not_final(booking)
+    validate_slot_not_started(booking.slot)
+
+
 def validate_slot_not_started(slot: Slot) -> None:
     if slot.has_started:
         raise ConflictError(

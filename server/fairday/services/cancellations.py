@@ -20,10 +20,8 @@ from fairday.services.waitlist import notify_waitlist
 
 
 def cancel_student_future_bookings(*, student: User) -> None:
-    """Remove `student` from all waitlists and offer their future slots to those still waiting."""
+    """Notify the waitlists of the freed slots."""
     lock_user(student.id)
-    # Deleting these first keeps other transactions from addressing a notice to this student.
-    student.waitlist_entries.all().delete()
     held_bookings = student.bookings.filter(state=BookingState.BOOKED)
     slots = lock_slots(get_future_slots().filter(id__in=held_bookings.values("slot")))
     release_bookings(list(select_booking_details(held_bookings.filter(slot__in=slots))))

@@ -10,9 +10,11 @@ from django.db.models import QuerySet
 
 from fairday.errors import NotFoundError
 from fairday.models.accounts import User
-from fairday.models.bookings import Slot
-from fairday.models.fairs import Fair
-from fairday.selectors.fairs import get_active_fairs
+from fairday.models.bookings import Booking, Slot
+from fairday.models.fairs import Fair, FairEmployer
+from fairday.selectors.bookings import get_detailed_booking
+from fairday.selectors.fairs import get_active_fair_employers, get_active_fairs
+from fairday.selectors.slots import get_detailed_slots
 
 
 def lock_fair(fair_id: UUID) -> Fair:
@@ -21,6 +23,19 @@ def lock_fair(fair_id: UUID) -> Fair:
         return get_active_fairs().select_for_update(no_key=True).get(id=fair_id)
     except Fair.DoesNotExist:
         raise NotFoundError("not_found", f"fair {fair_id} does not exist") from None
+
+
+def lock_fair_employer(fair_employer: FairEmployer) -> FairEmployer:
+    """Take the lock that guards against the employer's withdrawal, which is that of the fair."""
+    lock_fair(fair_employer.fair_id)
+    fair_employers = get_active_fair_employers().select_related("fair", "employer")
+    try:
+        return fair_employers.get(id=fair_employer.id)
+    except FairEmployer.DoesNotExist:
+        raise NotFoundError(
+            "not_found",
+            f"employer {fair_employer.employer_id} is withdrawn from fair {fair_employer.fair_id}",
+        ) from None
 
 
 def lock_user(user_id: UUID) -> User:
@@ -34,3 +49,16 @@ def lock_user(user_id: UUID) -> User:
 def lock_slots(slots: QuerySet[Slot]) -> list[Slot]:
     """Serialize changes to each slot's `booked_count` and to the states of its bookings."""
     return list(slots.select_for_update(no_key=True, of=["self"]).order_by("id"))
+
+
+def lock_active_slot(slot_id: UUID) -> Slot:
+    slots = lock_slots(get_detailed_slots().filter(id=slot_id))
+    if not slots:
+        raise NotFoundError("slot_not_found", f"slot {slot_id} does not exist or is deleted")
+    return slots[0]
+
+
+def lock_booking(booking: Booking) -> Booking:
+    """Take the lock that guards the state of `booking`, which is that of its slot."""
+    lock_slots(Slot.objects.filter(id=booking.slot_id))
+    return get_detailed_booking(booking.id)

@@ -1,7 +1,6 @@
 """The waitlist only notifies. It never books, because a booking shares the student's résumé."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
 from django.db import transaction
 
@@ -32,30 +31,18 @@ def leave_waitlist(*, student: User, fair_employer: FairEmployer) -> None:
 
 
 def notify_waitlist(*, opened_slots: Sequence[Slot]) -> None:
-    """Send one notice per waitlist entry whose student could book one of `opened_slots`."""
-    slots_by_entry_id = find_earliest_bookable_slots(opened_slots)
-    # The entry's lock defers its student's account deletion until the notice is committed. An
-    # entry that is already locked is being deleted or notified by another transaction.
-    entries = WaitlistEntry.objects.filter(id__in=slots_by_entry_id).select_for_update(
-        no_key=True, skip_locked=True
-    )
-    notify_slots_opened([(entry.student_id, slots_by_entry_id[entry.id]) for entry in entries])
+    """Tell each waiting student the first of `opened_slots` that they could book, if any."""
+    entries = WaitlistEntry.objects.filter(
+        fair_employer__in={slot.fair_employer_id for slot in opened_slots}
+    ).values_list("student", "fair_employer", "student__resume")
+    held_bookings = get_held_bookings({student_id for student_id, _, _ in entries})
 
-
-def find_earliest_bookable_slots(slots: Sequence[Slot]) -> dict[UUID, Slot]:
-    """Map the id of a waitlist entry to the earliest of `slots` that its student could book."""
-    entry_rows = WaitlistEntry.objects.filter(
-        fair_employer__in={slot.fair_employer_id for slot in slots}
-    ).values_list("id", "student_id", "fair_employer_id", "student__resume", named=True)
-    held_bookings = get_held_bookings({entry.student_id for entry in entry_rows})
-    sorted_slots = sorted(slots, key=lambda slot: slot.starts_at)
-
-    slots_by_entry_id = {}
-    for entry_id, student_id, fair_employer_id, resume_id in entry_rows:
-        for slot in sorted_slots:
+    recipients = []
+    for student_id, fair_employer_id, resume_id in entries:
+        for slot in opened_slots:
             if slot.fair_employer_id == fair_employer_id and is_bookable(
                 slot, held_bookings[student_id], has_resume=resume_id is not None
             ):
-                slots_by_entry_id[entry_id] = slot
+                recipients.append((student_id, slot))
                 break
-    return slots_by_entry_id
+    notify_slots_opened(recipients)

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from fairday.api.slots.views import PresenceView, SlotDetailView, SlotListView
+
+urlpatterns = [
+    path("fairs/<uuid:fair_id>/slots", SlotListView.as_view()),
+    path("fairs/<uuid:fair_id>/presence", PresenceView.as_view()),
+    path("slots/<uuid:slot_id>", SlotDetailView.as_view()),
+]
