@@ -1,0 +1,1 @@
+export const POSITION_TYPES = ['fulltime', 'internship', 'coop', 'parttime'];

@@ -1,0 +1,3 @@
+import { getCalendars } from 'expo-localization';
+
+export const USES_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock === true;
