@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { CARD_PADDING, CARD_RADIUS } from '../../constants/theme';
+import useSurfaceStyle from '../../hooks/useSurfaceStyle';
+
+/** One row of a VirtualList. Consecutive segments look like a single RowGroup. */
+export default function CardSegment({ isFirst, isLast, children }) {
+  const surfaceStyle = useSurfaceStyle();
+
+  return (
+    <View style={[surfaceStyle, styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {children}
+      {!isLast && <Divider bold />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { paddingHorizontal: CARD_PADDING, borderTopWidth: 0, borderBottomWidth: 0 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+  },
+});

@@ -1,0 +1,18 @@
+import useApiMutation from './useApiMutation';
+import useServices from './useServices';
+
+/** Returns a mutation that downloads `{ path, fileName, mimeType }` and opens the share sheet. */
+export default function useFileShare() {
+  const { files, session } = useServices();
+
+  return useApiMutation(async (httpClient, { path, fileName, mimeType }) => {
+    const url = httpClient.getUri({ url: path });
+    const headers = session.getHeaders();
+    try {
+      await files.shareFile(await files.downloadFile({ url, headers, fileName }), mimeType);
+    } catch (error) {
+      session.expireIfRejected(error, headers);
+      throw error;
+    }
+  });
+}

@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import appState from './appState';
+import DateTimePicker from './DateTimePicker';
+import files from './files';
+import haptics from './haptics';
+import { createNetworkService } from './network';
+import planImages from './planImages';
+import push from './push';
+import system from './system';
+import tokenStorage from './tokenStorage';
+
+/** Returns everything that the app needs from the phone. */
+export function createDeviceServices(apiUrl) {
+  if (!apiUrl) throw new Error('apiUrl is empty: set FAIRDAY_API_URL when building the app');
+
+  return {
+    apiUrl,
+    // Expo's fetch rejects the `{ uri, name, type }` parts that file uploads consist of.
+    httpAdapter: 'xhr',
+    createSocket: (url) => new WebSocket(url),
+    network: createNetworkService(apiUrl),
+    storage: AsyncStorage,
+    appState,
+    DateTimePicker,
+    files,
+    haptics,
+    planImages,
+    push,
+    system,
+    tokenStorage,
+  };
+}
