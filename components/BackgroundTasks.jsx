@@ -1,0 +1,13 @@
+import useLiveUpdates from '../hooks/useLiveUpdates';
+import useRecordSync from '../hooks/useRecordSync';
+import useReminders from '../hooks/useReminders';
+import useSessionMonitor from '../hooks/useSessionMonitor';
+
+/** Runs the work that belongs to no screen. It mounts once navigation is ready. */
+export default function BackgroundTasks() {
+  useSessionMonitor();
+  useRecordSync();
+  useLiveUpdates();
+  useReminders();
+  return null;
+}

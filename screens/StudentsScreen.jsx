@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../components/common';
+
+export default function StudentsScreen() {
+  return <ScreenLayout />;
+}

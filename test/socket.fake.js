@@ -1,0 +1,3 @@
+export function createFakeSocketServer() {
+  return { createSocket: () => ({ send() {}, close() {} }) };
+}
