@@ -95,8 +95,8 @@ def draw_door(draw: ImageDraw, hinge: tuple[int, int], start_angle: int) -> None
 
 
 def draw_exits(draw: ImageDraw, y: int) -> None:
-    for left in (WALL_INSET, PLAN_WIDTH - WALL_INSET - 80):
-        opening = Rectangle(left, y - 40, 80, 80)
+    for left in (WALL_INSET, PLAN_WIDTH - WALL_INSET - 64):
+        opening = Rectangle(left, y - 40, 64, 80)
         draw.rectangle(opening.corners, AISLE_COLOR)
         draw_label(draw, opening.center, "EXIT", EXIT_COLOR)
 

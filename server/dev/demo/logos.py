@@ -1,4 +1,4 @@
-"""Geometric logos. The numbers of marks and palettes are coprime, so combinations repeat late."""
+"""Geometric logos. `MARKS` and `PALETTES` have coprime lengths, so every pair of them occurs."""
 
 from PIL import Image
 from PIL.ImageDraw import ImageDraw

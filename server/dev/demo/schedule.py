@@ -8,9 +8,10 @@ from django.db import IntegrityError, transaction
 from django.db.models import F
 from django.utils import timezone
 
-from dev.demo.fair_templates import CURRENT_FAIR, UPCOMING_FAIRS
+from dev.demo.fair_templates import CURRENT_FAIR, UPCOMING_FAIRS, FairTemplate
 from fairday.formatting import to_local_time
 from fairday.models.bookings import Booking, Slot
+from fairday.models.fairs import Fair
 from fairday.selectors.fairs import get_active_fairs
 from fairday.services.locks import lock_fair
 from fairday.services.revisions import increment_fair_revisions
@@ -45,15 +46,14 @@ def reschedule_expired_fairs() -> list[str]:
     """Move each demo fair that has ended, or soon will, forward. Return the moved fairs' names."""
     now = timezone.now()
     timezone_name = choose_late_morning_timezone(now)
-    expired_fairs = get_active_fairs().filter(ends_at__lt=now + MIN_REMAINING_TIME)
-    new_starts = {
-        fair: template.compute_start(now, timezone_name)
-        for template in [CURRENT_FAIR, *UPCOMING_FAIRS]
-        for fair in expired_fairs
-        if fair.id == template.derive_fair_id(fair.school_id)
-    }
     moved_names = []
-    for fair, starts_at in new_starts.items():
+    for fair in get_active_fairs().filter(ends_at__lt=now + MIN_REMAINING_TIME):
+        template = find_movable_template(fair)
+        if template is None:
+            continue
+        starts_at = template.compute_start(now, timezone_name)
+        if starts_at <= fair.starts_at:
+            continue
         try:
             move_fair(fair.id, starts_at, timezone_name)
         except IntegrityError:
@@ -61,6 +61,14 @@ def reschedule_expired_fairs() -> list[str]:
         else:
             moved_names.append(fair.name)
     return moved_names
+
+
+def find_movable_template(fair: Fair) -> FairTemplate | None:
+    """Return None for the past demo fair and for a fair that the developer created."""
+    for template in [CURRENT_FAIR, *UPCOMING_FAIRS]:
+        if template.derive_fair_id(fair.school_id) == fair.id:
+            return template
+    return None
 
 
 @transaction.atomic

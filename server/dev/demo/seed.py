@@ -6,7 +6,7 @@ from random import Random
 from django.db import transaction
 from django.utils import timezone
 
-from dev.demo.bookings import BookingBuilder
+from dev.demo.bookings import BookingBuilder, mark_cancelled
 from dev.demo.employers import create_employers
 from dev.demo.fair_templates import (
     ALL_FAIRS,
@@ -56,7 +56,7 @@ def seed_demo_data() -> None:
             attendance_marked_until=fairs[CURRENT_FAIR].starts_at + MIN_ELAPSED_TIME,
         )
         if template is CURRENT_FAIR:
-            book_first_slots(builder, recruiter, [*students[:STUDENT_SLOT_INDEX], student])
+            book_recruiter_day(builder, recruiter, student, students)
         builder.fill_slots(students, template.slot_fill_rate, random)
         builder.save_records()
 
@@ -65,9 +65,12 @@ def seed_demo_data() -> None:
     )
 
 
-def book_first_slots(
-    builder: BookingBuilder, recruiter: Recruiter, students: Sequence[User]
+def book_recruiter_day(
+    builder: BookingBuilder, recruiter: Recruiter, login_student: User, students: Sequence[User]
 ) -> None:
-    recruiter_slots = [slot for slot in builder.slots if slot.recruiter == recruiter]
-    for slot, student in zip(recruiter_slots, students, strict=False):
-        builder.book_slot(slot, student)
+    """Fill the morning, book `login_student` at noon, and cancel a booking of the last slot."""
+    slots = [slot for slot in builder.slots if slot.recruiter == recruiter]
+    for index in range(STUDENT_SLOT_INDEX):
+        builder.book_slot(slots[index], students[index])
+    builder.book_slot(slots[STUDENT_SLOT_INDEX], login_student)
+    mark_cancelled(builder.book_slot(slots[-1], students[-1]))
