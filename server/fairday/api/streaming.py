@@ -6,9 +6,9 @@ from django.http import StreamingHttpResponse
 
 
 class UnbufferedStreamingResponse(StreamingHttpResponse):
-    """Sends a synchronous iterator that runs no query one chunk at a time, under WSGI and ASGI.
+    """Sends a synchronous iterator one chunk at a time, under both WSGI and ASGI.
 
-    Under ASGI, Django's class collects all chunks of such an iterator in a list first.
+    Under ASGI, Django's class first collects all chunks in a list. The iterator must run no query.
     """
 
     def __iter__(self) -> Iterator[bytes]:

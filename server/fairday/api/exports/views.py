@@ -22,7 +22,7 @@ from fairday.services.resume_access import record_resume_access
 class BookingsCsvView(BaseView):
     permission_classes = [IsRecruiter | IsCounselor]
 
-    @extend_schema(responses={(200, "text/csv"): OpenApiTypes.STR})
+    @extend_schema(operation_id="exportBookings", responses={(200, "text/csv"): OpenApiTypes.STR})
     def get(self, request: Request, fair_id: UUID) -> HttpResponse:
         """Download a recruiter's candidates, or the bookings of a counselor's linked students."""
         user = get_user(request)
@@ -41,7 +41,9 @@ class ResumesZipView(BaseView):
     # HEAD would log an access to résumés that it never sends.
     http_method_names = ["get"]
 
-    @extend_schema(responses={(200, "application/zip"): OpenApiTypes.BINARY})
+    @extend_schema(
+        operation_id="exportResumes", responses={(200, "application/zip"): OpenApiTypes.BINARY}
+    )
     def get(self, request: Request, fair_id: UUID) -> StreamingHttpResponse:
         """Download the résumés of the students who booked the caller's employer at the fair."""
         user = get_user(request)
