@@ -1,4 +1,5 @@
 import os
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
@@ -12,7 +13,11 @@ django_application = get_asgi_application()
 from fairday.api.body_limits.asgi import AsgiBodyLimiter  # noqa: E402
 from fairday.api.notifications.consumers import EventConsumer, UnknownPathConsumer  # noqa: E402
 
-websocket_routes = [path("ws", EventConsumer.as_asgi()), re_path("", UnknownPathConsumer.as_asgi())]
+# django-stubs types `path` for HTTP views only.
+websocket_routes: list[Any] = [
+    path("ws", EventConsumer.as_asgi()),  # type: ignore[arg-type]
+    re_path("", UnknownPathConsumer.as_asgi()),  # type: ignore[arg-type]
+]
 application = ProtocolTypeRouter(
     {"http": AsgiBodyLimiter(django_application), "websocket": URLRouter(websocket_routes)}
 )

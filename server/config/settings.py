@@ -35,6 +35,8 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    # Sets Content-Length, so that a 413 is complete while the request body is still arriving.
+    "django.middleware.common.CommonMiddleware",
     "fairday.api.body_limits.middleware.BodyLimitMiddleware",
     "fairday.api.compression.JsonGZipMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -42,6 +44,7 @@ MIDDLEWARE = [
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
 ]
 ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
 TIME_ZONE = "UTC"
 USE_I18N = False
 
@@ -79,6 +82,7 @@ SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
+CSRF_COOKIE_SECURE = True
 
 # File storage
 
@@ -87,7 +91,7 @@ STORAGES: dict[str, dict[str, Any]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
 }
 if "S3_BUCKET_NAME" in env:
-    from botocore.config import Config
+    from botocore.config import Config  # type: ignore[import-untyped]
 
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
@@ -123,6 +127,7 @@ SOCKET_TOKEN_CHECK_SECONDS = 300
 
 # API
 
+USER_THROTTLE_RATE = env.str("USER_THROTTLE_RATE", default="1200/minute")
 CACHES = {
     "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
     "user_throttle": {
@@ -138,7 +143,6 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "fairday.api.schema.ErrorAwareSchema",
     "DEFAULT_THROTTLE_CLASSES": ["fairday.api.user_throttle.UserThrottle"],
-    "DEFAULT_THROTTLE_RATES": {"user": env.str("USER_THROTTLE_RATE", default="1200/minute")},
     "EXCEPTION_HANDLER": "fairday.api.error_responses.handle_api_exception",
     "NUM_PROXIES": env.int("NUM_PROXIES", default=1),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
@@ -150,6 +154,7 @@ SPECTACULAR_SETTINGS = {
     "CAMELIZE_NAMES": True,
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_NAME_OVERRIDES": {
+        "BookingState": "fairday.models.bookings.BookingState",
         "ImportErrorCode": "fairday.importing.problems.ImportErrorCode",
         "ImportField": "fairday.importing.fields.ImportField",
         "ImportWarningCode": "fairday.importing.problems.ImportWarningCode",

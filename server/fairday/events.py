@@ -1,9 +1,10 @@
 """Live update events. An event names what changed; clients refetch the data over HTTP."""
 
+from collections.abc import Callable
 from typing import Literal
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
+from asgiref.sync import async_to_sync, sync_to_async
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.conf import settings
@@ -22,6 +23,14 @@ def send_event(group_name: str, event: dict[str, str]) -> None:
     """Send `event` now, in the caller's thread, and raise if the channel layer is unreachable."""
     group_send = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
     group_send(group_name, {"type": "forward.event", "event": event})
+
+
+def run_with_shared_connection(function: Callable[[], None]) -> None:
+    """Run `function` in this thread, with one Redis connection for all its `send_event` calls.
+
+    The channel layer connects once per event loop, and a nested `async_to_sync` reuses this loop.
+    """
+    async_to_sync(sync_to_async(function))()
 
 
 def publish_event(group_name: str, event: dict[str, str]) -> None:

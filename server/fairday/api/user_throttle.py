@@ -1,3 +1,4 @@
+from django.conf import settings
 from django.core.cache import caches
 from rest_framework.request import Request
 from rest_framework.throttling import SimpleRateThrottle
@@ -6,8 +7,10 @@ from rest_framework.throttling import SimpleRateThrottle
 class UserThrottle(SimpleRateThrottle):
     """Limits each signed-in user's request rate, counted in the memory of each process."""
 
-    scope = "user"
     cache = caches["user_throttle"]
+
+    def get_rate(self) -> str:
+        return str(settings.USER_THROTTLE_RATE)
 
     def get_cache_key(self, request: Request, view: object) -> str | None:
         # Reading `request.user` would authenticate a public read, at the cost of a query. DRF

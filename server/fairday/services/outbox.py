@@ -11,6 +11,7 @@ from django.core import mail
 from django.db import transaction
 from django.utils import timezone
 
+from fairday.events import run_with_shared_connection
 from fairday.models.bookings import BookingState
 from fairday.models.notifications import OutboxMessage, OutboxTransport
 from fairday.push import get_push_sender
@@ -27,7 +28,15 @@ MAX_ATTEMPT_COUNT = 40
 
 
 def send_outbox_messages() -> None:
+    run_with_shared_connection(send_due_pushes)
+    send_due_emails()
+
+
+def send_due_pushes() -> None:
     send_due_messages(OutboxTransport.PUSH, partial(try_send_push, get_push_sender()))
+
+
+def send_due_emails() -> None:
     with closing(mail.get_connection()) as mail_connection:
         send_due_messages(OutboxTransport.EMAIL, partial(try_send_email, mail_connection))
 

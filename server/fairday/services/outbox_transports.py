@@ -2,6 +2,7 @@
 
 import logging
 from contextlib import suppress
+from email.header import Header
 
 from django.core.mail import EmailMessage
 from django.core.mail.backends.base import BaseEmailBackend
@@ -41,12 +42,16 @@ def try_send_email(mail_connection: BaseEmailBackend, message: OutboxMessage) ->
 
 
 def build_email(message: OutboxMessage) -> EmailMessage:
-    # A title can hold user text, and a line break in it would end the header.
-    subject = " ".join(message.title.split())
-    email = EmailMessage(subject=subject, body=message.body, to=[message.user.email])
+    email = EmailMessage(format_subject(message.title), message.body, to=[message.user.email])
     if message.calendar_attachment:
         email.attach("booking.ics", message.calendar_attachment, "text/calendar")
     return email
+
+
+def format_subject(title: str) -> str:
+    """Keep user text in `title` from ending the header or being decoded as an RFC 2047 word."""
+    subject = " ".join(title.split())
+    return Header(subject, "utf-8").encode(linesep="") if "=?" in subject else subject
 
 
 def log_failed_send(message: OutboxMessage, error: Exception) -> None:

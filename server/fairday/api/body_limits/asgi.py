@@ -2,8 +2,6 @@ import asyncio
 from collections.abc import Awaitable, Callable, Mapping
 from typing import Any
 
-from django.core.handlers.asgi import ASGIHandler
-
 from fairday.api.body_limits.middleware import MAX_DISCARDED_BYTES, get_body_limit
 
 Message = Mapping[str, Any]
@@ -14,7 +12,7 @@ Send = Callable[[Message], Awaitable[None]]
 class AsgiBodyLimiter:
     """Truncates an oversized body, which Django would spool to disk before any middleware runs."""
 
-    def __init__(self, application: ASGIHandler) -> None:
+    def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
         self.application = application
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
