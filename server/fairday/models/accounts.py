@@ -8,6 +8,9 @@ from django.utils import timezone
 from fairday.limits import MAX_NAME_LENGTH
 from fairday.models.base import UUIDModel
 
+# Decomposition sorts "É" with "E" in any database locale and, unlike `unaccent`, can be indexed.
+USER_SORT_NAME = Lower(models.Func("display_name", template="NORMALIZE(%(expressions)s, NFD)"))
+
 
 class Role(models.TextChoices):
     STUDENT = "student"
@@ -35,6 +38,9 @@ class User(UUIDModel, AbstractBaseUser):
     objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 
     USERNAME_FIELD = "email"
+
+    class Meta:
+        indexes = [models.Index("school", USER_SORT_NAME, "id", name="user_school_sort_name")]
 
     @property
     def organization_name(self) -> str:

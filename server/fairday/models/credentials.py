@@ -53,7 +53,7 @@ class PasswordResetCode(UUIDModel):
 
 
 class AttemptCounter(UUIDModel):
-    """The attempts of one email or client address under one rate limit, until `expires_at`."""
+    """The attempts of one email under one rate limit, until `expires_at`."""
 
     key_digest = models.CharField(max_length=64, unique=True)
     attempt_count = models.PositiveIntegerField(default=0)

@@ -1,10 +1,13 @@
-"""Which recruiters and invite codes a caller may read."""
-
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from fairday.models.accounts import Recruiter, Role, User
 from fairday.models.credentials import InviteCode
+
+
+def get_detailed_users() -> QuerySet[User]:
+    """Join everything that a profile shows."""
+    return User.objects.select_related("school", "recruiter__employer", "resume")
 
 
 def get_visible_recruiters(user: User) -> QuerySet[Recruiter]:

@@ -3,6 +3,7 @@ from django.db.models import F, QuerySet
 from fairday.models.accounts import Role, User
 from fairday.models.bookings import Booking, BookingState
 from fairday.models.resumes import Resume
+from fairday.selectors.accounts import get_detailed_users
 from fairday.selectors.bookings import get_visible_bookings
 from fairday.selectors.fairs import get_active_fair_employers
 from fairday.selectors.students import get_linked_students
@@ -33,9 +34,7 @@ def get_resume_readers(student: User) -> list[User]:
         .exclude(state=BookingState.CANCELLED)
         .values("fair_employer__employer__recruiters__user")
     )
-    users = User.objects.select_related("school", "recruiter__employer").order_by(
-        "recruiter__employer__name", "display_name"
-    )
+    users = get_detailed_users().order_by("recruiter__employer__name", "display_name")
     readers = list(users.filter(id__in=recruiter_user_ids))
     if student.counselor_sharing_enabled:
         readers += users.filter(role=Role.COUNSELOR, school=student.school_id)

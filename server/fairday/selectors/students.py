@@ -1,8 +1,7 @@
-from django.contrib.postgres.lookups import Unaccent
 from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
-from django.db.models.functions import Coalesce, Lower
+from django.db.models.functions import Coalesce
 
-from fairday.models.accounts import Role, User
+from fairday.models.accounts import USER_SORT_NAME, Role, User
 from fairday.models.bookings import Booking, BookingState
 
 
@@ -16,7 +15,7 @@ def get_linked_students(counselor: User) -> QuerySet[User]:
 def search_linked_students(counselor: User, search_text: str) -> QuerySet[User]:
     """Return the linked students whose name or email holds each word of `search_text`.
 
-    Each has a `booking_count`, without cancelled bookings, and an unaccented `sort_name`.
+    Each has a `booking_count`, without cancelled bookings, and a `sort_name`.
     """
     students = get_linked_students(counselor)
     for word in search_text.split():
@@ -33,5 +32,5 @@ def search_linked_students(counselor: User, search_text: str) -> QuerySet[User]:
     )
     return students.select_related("resume").annotate(
         booking_count=Coalesce(Subquery(booking_count), 0),
-        sort_name=Lower(Unaccent("display_name")),
+        sort_name=USER_SORT_NAME,
     )

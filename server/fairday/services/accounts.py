@@ -7,6 +7,7 @@ from django.db import transaction
 from fairday.errors import ForbiddenError
 from fairday.models.accounts import Recruiter, Role, User
 from fairday.models.bookings import Evaluation
+from fairday.selectors.accounts import get_detailed_users
 from fairday.selectors.fairs import get_active_fair_employers
 from fairday.services.cancellations import (
     cancel_student_future_bookings,
@@ -35,14 +36,17 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> User:
     if "title" in changes:
         Recruiter.objects.filter(user=user).update(title=user_changes.pop("title"))
     User.objects.filter(id=user.id).update(**user_changes)
-    return User.objects.get(id=user.id)
+    return get_detailed_users().get(id=user.id)
 
 
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """Delete `user` with all personal data. Past bookings and slots remain, without the name."""
     invalidate_recruiter_directories(user)
-    user = lock_user(user.id)
+    # Stronger than `lock_user`, so that notices skip this user. Otherwise two students who are on
+    # each other's waitlists would deadlock when they delete their accounts at once.
+    if not User.objects.filter(id=user.id).select_for_update().exists():
+        return
     if user.role == Role.STUDENT:
         cancel_student_future_bookings(student=user)
         Evaluation.objects.filter(booking__student=user).delete()

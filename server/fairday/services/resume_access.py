@@ -4,6 +4,7 @@ from django.db import transaction
 
 from fairday.models.accounts import User
 from fairday.models.resumes import Resume, ResumeAccess
+from fairday.services.locks import lock_user
 
 
 @transaction.atomic
@@ -13,7 +14,8 @@ def record_resume_access(*, reader: User, resumes: Iterable[Resume]) -> None:
     if not owner_ids:
         return
 
-    # The lock skips a student whose account is being deleted, which would fail the insert.
+    # Without the locks, a concurrent deletion of one of these accounts would fail the insert.
+    lock_user(reader.id)
     students = User.objects.filter(id__in=owner_ids).order_by("id").select_for_update(no_key=True)
     ResumeAccess.objects.bulk_create(
         ResumeAccess(

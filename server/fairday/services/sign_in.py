@@ -7,6 +7,7 @@ from django.db import transaction
 from fairday.errors import AuthenticationError
 from fairday.models.accounts import User
 from fairday.models.credentials import DeviceToken
+from fairday.selectors.accounts import get_detailed_users
 from fairday.services.rate_limits import RateLimit
 from fairday.services.tokens import issue_token
 
@@ -33,10 +34,9 @@ def sign_in(*, email: str, password: str) -> Session:
 @transaction.atomic
 def start_session(user: User) -> Session | None:
     """Return None if the account was deleted, or its password reset, since `user` was read."""
-    unchanged_users = User.objects.filter(id=user.id, password=user.password)
-    if not unchanged_users.select_for_update(no_key=True).exists():
-        return None
-    return Session(issue_token(user), user)
+    unchanged_users = get_detailed_users().filter(id=user.id, password=user.password)
+    locked_user = unchanged_users.select_for_update(no_key=True, of=["self"]).first()
+    return Session(issue_token(locked_user), locked_user) if locked_user else None
 
 
 def sign_out(*, device_token: DeviceToken) -> None:

@@ -138,9 +138,6 @@ def test_unknown_email_succeeds_without_mail(transactional_db):
 
 
 def test_unknown_email_gets_the_same_responses_and_queries_as_an_account(student):
-    # The first request of a client address runs extra queries, which create its counter.
-    request_reset("first@example.com")
-
     assert trace_reset_flow(UNKNOWN_EMAIL) == trace_reset_flow(student.email)
 
 
