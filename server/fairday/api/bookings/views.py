@@ -121,7 +121,9 @@ class BookingEvaluationView(BaseView):
 class CalendarView(BaseView):
     permission_classes = [IsStudent]
 
-    @extend_schema(responses={(200, "text/calendar"): OpenApiTypes.STR})
+    @extend_schema(
+        operation_id="fairs_calendar_retrieve", responses={(200, "text/calendar"): OpenApiTypes.STR}
+    )
     def get(self, request: Request, fair_id: UUID) -> HttpResponse:
         fair = get_object_or_404(get_active_fairs(), id=fair_id)
         calendar = render_calendar(fair, get_calendar_bookings(get_user(request), fair.id))

@@ -10,6 +10,7 @@ from fairday.api.authentication import get_user
 from fairday.api.base import BaseView, validate_input
 from fairday.api.permissions import IsReadOnly, IsRecruiter
 from fairday.api.slots.serializers import SlotFilterSerializer, SlotSerializer, SlotSeriesSerializer
+from fairday.models.accounts import Recruiter
 from fairday.selectors.fairs import get_active_fairs, get_recruiter_fair_employers
 from fairday.selectors.slots import get_fair_slots, get_managed_slots
 from fairday.services.presence import set_presence
@@ -31,7 +32,7 @@ class SlotListView(BaseView):
         user = get_user(request)
         fair_employer = get_object_or_404(get_recruiter_fair_employers(user), fair=fair_id)
         series = validate_input(SlotSeriesSerializer(data=request.data))
-        series.setdefault("recruiter_id", user.recruiter.id)
+        series.setdefault("recruiter_id", get_object_or_404(Recruiter, user=user).id)
         slots = create_slots(fair_employer=fair_employer, **series)
         return Response(SlotSerializer(slots, many=True).data, status=status.HTTP_201_CREATED)
 
@@ -61,5 +62,6 @@ class PresenceView(BaseView):
     def update_presence(self, request: Request, fair_id: UUID, *, is_present: bool) -> Response:
         user = get_user(request)
         fair_employer = get_object_or_404(get_recruiter_fair_employers(user), fair=fair_id)
-        set_presence(fair_employer=fair_employer, recruiter=user.recruiter, is_present=is_present)
+        recruiter = get_object_or_404(Recruiter, user=user)
+        set_presence(fair_employer=fair_employer, recruiter=recruiter, is_present=is_present)
         return Response(status=status.HTTP_204_NO_CONTENT)
