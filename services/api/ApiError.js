@@ -18,7 +18,7 @@ export default class ApiError extends Error {
 }
 
 // A proxy's error page and a failed file download carry a status but no error code.
-const CODES_BY_STATUS = { 401: 'invalid_token', 404: 'not_found', 413: 'request_too_large' };
+const CODES_BY_STATUS = { 401: 'invalid_token', 404: 'not_found', 413: 'body_too_large' };
 
 function getDefaultCode(status) {
   if (status === undefined) return 'network_error';
