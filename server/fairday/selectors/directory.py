@@ -4,13 +4,14 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
+from django.db import connection
 from django.db.models import Prefetch, QuerySet
 from django.db.models.functions import Lower
 
 from fairday.errors import NotFoundError
 from fairday.models.accounts import Recruiter
 from fairday.models.fairs import FairEmployer
-from fairday.selectors.fairs import get_active_fair_employers, get_active_fairs
+from fairday.selectors.fairs import get_active_fair_employers
 from fairday.selectors.slots import get_active_slots
 
 
@@ -22,9 +23,15 @@ class DirectoryVersion(NamedTuple):
 
 
 def get_directory_version(fair_id: UUID) -> DirectoryVersion:
-    row = get_active_fairs().filter(id=fair_id).values_list("revision", "updated_at").first()
+    # Every directory request runs this query, which the ORM takes longer to build than to execute.
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT revision, updated_at FROM fairday_fair WHERE id = %s AND deleted_at IS NULL",
+            [fair_id],
+        )
+        row = cursor.fetchone()
     if row is None:
-        raise NotFoundError("not_found", f"no fair has id {fair_id}")
+        raise NotFoundError("not_found", f"fair {fair_id} does not exist")
     return DirectoryVersion(fair_id, *row)
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from fairday.events import publish_student_bookings_changed
 from fairday.formatting import format_local_date, format_local_time
 from fairday.models.bookings import Booking, BookingState
 from fairday.models.fairs import Fair, FairEmployer
@@ -31,13 +32,17 @@ def notify_booths_moved(*, fair: Fair, fair_employers: Sequence[FairEmployer]) -
     for student_id, fair_employer_id in booked_pairs | get_starred_pairs(fair_employers):
         moves_by_student_id[student_id].append(fair_employers_by_id[fair_employer_id])
 
+    booked_student_ids = {student_id for student_id, _ in booked_pairs}
     queue_notifications(
         [
             build_booths_moved_notification(fair, student_id, moved_fair_employers)
             for student_id, moved_fair_employers in moves_by_student_id.items()
         ],
-        email_user_ids={student_id for student_id, _ in booked_pairs},
+        email_user_ids=booked_student_ids,
     )
+    # A booking's response includes the booth code.
+    for student_id in booked_student_ids:
+        publish_student_bookings_changed(student_id)
 
 
 def notify_employer_withdrawn(

@@ -87,6 +87,6 @@ def save_employer(school_id: UUID, employer_id: UUID | None, values: Mapping[str
         }
     employer = Employer.objects.filter(school=school_id, id=employer_id).first()
     if employer is None:
-        raise NotFoundError("not_found", f"employerId {employer_id} is no employer of the school")
+        raise NotFoundError("not_found", f"employerId {employer_id} is not of school {school_id}")
     update_employer(employer, values)
     return employer

@@ -25,7 +25,7 @@ MAX_LOGO_SIDE = 512
 def replace_floor_plan(*, fair_id: UUID, file: File[bytes]) -> None:
     # Dark lines on a transparent plan would be invisible in the dark theme.
     image = encode_image(file, max_side=MAX_FLOOR_PLAN_SIDE, background="white")
-    with store_image(image) as file_name, transaction.atomic():
+    with transaction.atomic(), store_image(image) as file_name:
         fair = lock_fair(fair_id)
         rescale_booths(fair, new_plan_width=image.source_width, new_plan_height=image.source_height)
         delete_file_on_commit(str(fair.floor_plan))
@@ -38,7 +38,7 @@ def replace_floor_plan(*, fair_id: UUID, file: File[bytes]) -> None:
 
 def replace_logo(*, employer: Employer, file: File[bytes]) -> Employer:
     image = encode_image(file, max_side=MAX_LOGO_SIDE, background=None)
-    with store_image(image) as file_name, transaction.atomic():
+    with transaction.atomic(), store_image(image) as file_name:
         lock_school_fairs(employer.school_id)
         employer.refresh_from_db()
         delete_file_on_commit(str(employer.logo))
@@ -48,7 +48,10 @@ def replace_logo(*, employer: Employer, file: File[bytes]) -> Employer:
 
 @contextmanager
 def store_image(image: EncodedImage) -> Iterator[str]:
-    """Save `image` and yield its file name. The file is deleted again if the block raises."""
+    """Save `image` and yield its file name. The file is deleted again if the block raises.
+
+    Enter it inside the transaction: a commit that raises may have taken effect, and needs the file.
+    """
     file_name = default_storage.save(get_image_file_name(uuid4()), ContentFile(image.webp_bytes))
     try:
         yield file_name

@@ -1,5 +1,9 @@
 import pytest
 
+from tests.bookings.conftest import published_events
+
+__all__ = ["published_events"]
+
 
 @pytest.fixture
 def directory_path(fair):

@@ -31,11 +31,18 @@ from fairday.selectors.fairs import (
 from fairday.services.fairs import create_fair, delete_fair, update_fair
 from fairday.services.images import read_image, replace_floor_plan
 
+# In OpenAPI, the empty requirement admits a caller without a token.
+OPTIONAL_TOKEN_SECURITY: list[Any] = [{}, {"tokenAuth": []}]
+
 
 class FairListView(BaseView):
     permission_classes = [IsReadOnly | IsCounselor]
 
-    @extend_schema(parameters=[FairListQuerySerializer], responses=FairSerializer(many=True))
+    @extend_schema(
+        auth=OPTIONAL_TOKEN_SECURITY,
+        parameters=[FairListQuerySerializer],
+        responses=FairSerializer(many=True),
+    )
     def get(self, request: Request) -> Response:
         query = validate_input(FairListQuerySerializer(data=request.query_params))
         if query.get("scope") != "mine":
