@@ -10,3 +10,8 @@ export function requireRecord(record) {
   if (!record) throw new Refusal(404, 'not_found');
   return record;
 }
+
+/** Returns the 400 of a rule that the server attributes to one field. */
+export function createFieldRefusal(fieldName, code) {
+  return new Refusal(400, code, { [fieldName]: [{ code, message: code }] });
+}
