@@ -42,4 +42,5 @@ def find_header(rows: list[SheetRow]) -> tuple[int, HeaderScore]:
 
 
 def score_header(rows: list[SheetRow]) -> HeaderScore:
-    return find_header(rows)[1] if rows else HeaderScore(0, False, 0)
+    _, header_score = find_header(rows)
+    return header_score

@@ -13,6 +13,13 @@ def get_stored_key(employer: Employer) -> EmployerKey:
     return build_employer_key(employer.imported_name or employer.name, employer.imported_division)
 
 
+def has_hidden_division(employer: Employer) -> bool:
+    """Tell whether `employer` was imported with a division that its name does not show."""
+    return bool(employer.imported_division) and (
+        normalize_employer_name(employer.name) == get_stored_key(employer).normalized_name
+    )
+
+
 class EmployerMatcher:
     """Pairs the keys of a file with the employers of a school, each at most once.
 
@@ -40,8 +47,13 @@ class EmployerMatcher:
         self.match_keys(keys)
 
         self.divisions_by_name: dict[str, set[str]] = defaultdict(set)
-        unmatched_keys = map(get_stored_key, self.exclude_matched(stored_employers))
-        for name, division in [*keys, *unmatched_keys]:
+        # A matched employer without a division takes its row's, so its stored key does not count.
+        stored_keys = [
+            key
+            for key, employers in self.employers_by_key.items()
+            if key.normalized_division or self.exclude_matched(employers)
+        ]
+        for name, division in [*keys, *stored_keys]:
             self.divisions_by_name[name].add(division)
 
     def match_keys(self, keys: Sequence[EmployerKey]) -> None:

@@ -30,6 +30,7 @@ class ImportErrorCode(models.TextChoices):
 class ImportWarningCode(models.TextChoices):
     IGNORED_SHEET = "ignored_sheet"
     TOTALS_ROW = "totals_row"
+    EMPTY_ROW = "empty_row"
     MERGED_ROW = "merged_row"
     WITHDRAWN_EMPLOYER = "withdrawn_employer"
     MISSING_DAY = "missing_day"

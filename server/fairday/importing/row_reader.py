@@ -44,6 +44,9 @@ class RowReader:
     def has_column(self, field: ImportField) -> bool:
         return field in self.cells
 
+    def has_text(self) -> bool:
+        return any(text for cells in self.cells.values() for _, text in cells)
+
     def read_value(self, field: ImportField, parse: Callable[[str], ValueT]) -> ValueT | None:
         """Return None if `field` has no column, or its cell is blank or invalid."""
         return self.parse_cell(*self.cells[field][0], parse) if self.has_column(field) else None

@@ -78,12 +78,15 @@ def add_row(spreadsheet: ParsedSpreadsheet, table: Table, row: SheetRow, day_lab
         return
 
     reader = RowReader(row, spreadsheet.columns)
-    if is_totals_row(row, spreadsheet.problems) or is_absent(reader):
+    if skip_warning := find_skip_warning(row, reader):
+        spreadsheet.problems.add(skip_warning)
+    if skip_warning or is_absent(reader):
         spreadsheet.skipped_row_count += 1
         return
 
     employer_row = read_employer_row(reader)
-    spreadsheet.attending_keys.append(employer_row.key)
+    if employer_row.name:
+        spreadsheet.attending_keys.append(employer_row.key)
     day_keys = collect_day_keys(spreadsheet, reader)
     if day_label and not is_on_day(reader, day_keys, day_label):
         spreadsheet.skipped_row_count += 1
@@ -94,11 +97,14 @@ def add_row(spreadsheet: ParsedSpreadsheet, table: Table, row: SheetRow, day_lab
         spreadsheet.employer_rows.append(employer_row)
 
 
-def is_totals_row(row: SheetRow, problems: ProblemLog) -> bool:
-    if not TOTALS_ROW.fullmatch(" ".join(row.cells)):
-        return False
-    problems.add(Problem(ImportWarningCode.TOTALS_ROW, "a row of totals is skipped", row.number))
-    return True
+def find_skip_warning(row: SheetRow, reader: RowReader) -> Problem | None:
+    """Return the warning for a row that is no registration."""
+    if TOTALS_ROW.fullmatch(" ".join(row.cells)):
+        return Problem(ImportWarningCode.TOTALS_ROW, "a row of totals is skipped", row.number)
+    if not reader.has_text():
+        reason = "a row with no value in any mapped column is skipped"
+        return Problem(ImportWarningCode.EMPTY_ROW, reason, row.number)
+    return None
 
 
 def collect_day_keys(spreadsheet: ParsedSpreadsheet, reader: RowReader) -> set[str]:

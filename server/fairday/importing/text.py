@@ -1,11 +1,13 @@
 """Cleans the text of a cell."""
 
+import html
 import re
 
 import ftfy
 
+# Only the entities that web forms leave: "Media&PR; Finance" is a list, though "&PR;" is one too.
+HTML_ENTITY = re.compile(r"&(amp|nbsp|quot|apos|#[0-9]{1,6});")
 REPAIR_CONFIG = ftfy.TextFixerConfig(
-    # "Media&PR; Finance" is a list of two industries, though "&PR;" is an HTML entity.
     unescape_html=False,
     # Curly quotes and full-width punctuation are the author's choice, not damage.
     uncurl_quotes=False,
@@ -20,9 +22,11 @@ BLANK_MARKER = re.compile(
 
 def clean_text(cell: str) -> str:
     """Repair mojibake, drop control characters and collapse spaces. Line breaks stay."""
-    needs_repair = not (cell.isascii() and cell.isprintable())
-    text = ftfy.fix_text(cell, REPAIR_CONFIG) if needs_repair else cell
-    lines = INVISIBLE_CHARACTERS.sub("", text).replace("&amp;", "&").split("\n")
+    text = HTML_ENTITY.sub(lambda match: html.unescape(match[0]), cell)
+    if not (text.isascii() and text.isprintable()):
+        # `ftfy.fix_text` starts over for each line, which is slow for a cell of many lines.
+        text = ftfy.fix_and_explain(text, REPAIR_CONFIG).text
+    lines = INVISIBLE_CHARACTERS.sub("", text).split("\n")
     return "\n".join(map(collapse_whitespace, lines)).strip()
 
 

@@ -1,6 +1,7 @@
 """Parsers of one cell's clean, non-blank text. Each raises `CellValueError` for bad input."""
 
 import re
+import unicodedata
 
 from fairday.importing.problems import CellValueError, ImportErrorCode, ImportWarningCode
 from fairday.importing.text import collapse_whitespace, is_blank
@@ -43,7 +44,8 @@ def parse_description(text: str) -> str:
 
 def parse_booth_code(text: str) -> str:
     """Return the booths of `text`, each once, as in "B13, B14"."""
-    return validate_length(", ".join(dict.fromkeys(parse_list(text))), MAX_BOOTH_CODE_LENGTH)
+    booth_codes = parse_list(unicodedata.normalize("NFKC", text))
+    return validate_length(", ".join(dict.fromkeys(booth_codes)), MAX_BOOTH_CODE_LENGTH)
 
 
 def parse_list(text: str) -> list[str]:

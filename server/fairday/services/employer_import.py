@@ -85,7 +85,7 @@ def apply_spreadsheet(
 
 def save_plan(plan: ImportPlan) -> None:
     Employer.objects.bulk_create(
-        plan.changed_employers + plan.relinked_employers,
+        {*plan.changed_employers, *plan.relinked_employers},
         update_conflicts=True,
         unique_fields=["id"],
         update_fields=IMPORTED_EMPLOYER_FIELD_NAMES,

@@ -8,11 +8,12 @@ from django.db.models import Model
 
 from fairday.importing.employer_rows import EmployerRow
 from fairday.importing.fields import ImportField
-from fairday.importing.matching import EmployerMatcher
+from fairday.importing.matching import EmployerMatcher, has_hidden_division
+from fairday.importing.names import join_division
 from fairday.importing.problems import ImportErrorCode, ImportWarningCode, ProblemCode
 from fairday.importing.spellings import unify_spellings
 from fairday.importing.spreadsheet import ParsedSpreadsheet
-from fairday.models.employers import Employer
+from fairday.models.employers import Employer, normalize_employer_name
 from fairday.models.fairs import Fair, FairEmployer
 from fairday.services.booths import is_inside_plan
 from fairday.services.model_fields import assign_fields
@@ -62,6 +63,7 @@ def plan_import(fair: Fair, spreadsheet: ParsedSpreadsheet) -> ImportPlan:
                 plan.updated_count += 1
             else:
                 plan.unchanged_count += 1
+    rename_other_divisions(plan, stored_employers)
     return plan
 
 
@@ -77,6 +79,16 @@ def plan_employer(plan: ImportPlan, row: EmployerRow, employer: Employer, name: 
     elif is_relinked:
         plan.relinked_employers.append(employer)
     return is_changed
+
+
+def rename_other_divisions(plan: ImportPlan, stored_employers: list[Employer]) -> None:
+    """Add the division to the name of each stored employer whose name a new employer shares."""
+    new_employers = set(plan.changed_employers).difference(stored_employers)
+    new_names = {normalize_employer_name(employer.imported_name) for employer in new_employers}
+    for employer in stored_employers:
+        if has_hidden_division(employer) and normalize_employer_name(employer.name) in new_names:
+            employer.name = join_division(employer.imported_name, employer.imported_division)
+            plan.changed_employers.append(employer)
 
 
 def plan_booth(

@@ -38,6 +38,7 @@ def test_placeholder_is_a_blank_cell(cell):
         "LumiÃ¨re Capital",
         "Lumière\u00a0Capital\u200b",
         "Lumière\nCapital",
+        "Lumi&#232;re&nbsp;Capital",
         "Lumière Capital\x00",
     ],
 )
@@ -118,7 +119,9 @@ def test_all_majors_is_an_empty_list(cells):
     assert parse_values(cells) == {"majors": []}
 
 
-@pytest.mark.parametrize("cell", ["B13,B14", "B13; B14", "B13\nB14", "B13, B14, B13"])
+@pytest.mark.parametrize(
+    "cell", ["B13,B14", "B13; B14", "B13\nB14", "B13, B14, B13", "B１３，B１４"]
+)
 def test_several_booths_are_joined_with_commas(cell):
     assert parse_cells({"Booth": cell}).employer_rows[0].booth_code == "B13, B14"
 

@@ -87,12 +87,21 @@ def test_later_file_with_a_second_division_duplicates_nothing(import_file, get_d
     assert get_directory()["Harbor County – Public Works"]["id"] == employer_id
 
 
-def test_file_with_only_the_second_division_adds_a_distinct_name(import_file, get_directory):
+def test_file_with_only_the_second_division_renames_the_first(import_file, get_directory):
     import_file(ONE_DIVISION)
 
     import_file(b"Name,Division\nHarbor County,Treasury\n")
 
-    assert set(get_directory()) == {"Harbor County", "Harbor County – Treasury"}
+    assert set(get_directory()) == {"Harbor County – Public Works", "Harbor County – Treasury"}
+
+
+def test_division_of_another_day_does_not_share_a_new_employers_name(import_file, get_directory):
+    import_file(ONE_DIVISION)
+    content = b"Name,Division,Day\nHarbor County,,Monday\nHarbor County,Public Works,Friday\n"
+
+    import_file(content, dayLabel="Monday")
+
+    assert set(get_directory()) == {"Harbor County", "Harbor County – Public Works"}
 
 
 def test_file_without_divisions_keeps_the_stored_division(import_file):

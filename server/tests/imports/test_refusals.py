@@ -77,8 +77,9 @@ def test_one_row_over_the_limit_is_refused(post_file):
     assert get_refusal(response) == (413, "too_many_rows")
 
 
-def test_csv_with_16384_columns_is_refused(post_file):
-    assert get_refusal(post_file(b"Name," * 16_384)) == (413, "too_many_columns")
+@pytest.mark.parametrize("column_count", [257, 16_384, 1_000_000])
+def test_csv_with_too_many_columns_is_refused(post_file, column_count):
+    assert get_refusal(post_file(b"Name," * column_count)) == (413, "too_many_columns")
 
 
 def test_zip_bomb_is_refused(post_file):

@@ -81,6 +81,12 @@ def test_totals_row_is_skipped_with_a_warning(last_line):
     assert (len(spreadsheet.employer_rows), get_problem_codes(spreadsheet)) == (1, ["totals_row"])
 
 
+def test_row_with_only_unmapped_values_is_skipped_with_a_warning():
+    spreadsheet = parse_spreadsheet(b"Name,Remarks\nAcme,checked\n,checked\n")
+
+    assert (spreadsheet.skipped_row_count, get_problem_codes(spreadsheet)) == (1, ["empty_row"])
+
+
 def test_employer_named_total_is_imported():
     assert parse_names(b"Name,Booth\nTotal,A1\n") == ["Total"]
 
@@ -89,6 +95,9 @@ def test_repeated_header_is_no_employer():
     assert parse_names(b"Name,Booth\nAcme,A1\nName,Booth\nBolt,A2\n") == ["Acme", "Bolt"]
 
 
-@pytest.mark.parametrize("content", [b"Name,Booth\nAcme, Inc.,A1\n", b"Name\nAcme, Inc.\n"])
-def test_unquoted_delimiter_is_an_error_instead_of_shifting_cells(content):
-    assert get_problem_codes(parse_spreadsheet(content)) == ["extra_cells"]
+def test_unquoted_delimiter_is_an_error_instead_of_shifting_cells():
+    assert get_problem_codes(parse_spreadsheet(b"Name,Booth\nAcme, Inc.,A1\n")) == ["extra_cells"]
+
+
+def test_file_of_one_column_is_not_split():
+    assert parse_names(b"Name\nAcme, Inc.\nBolt; Sons\n") == ["Acme, Inc.", "Bolt; Sons"]
