@@ -1,5 +1,6 @@
 """Defaults for `gunicorn --config config/gunicorn.py`. Command line options override them."""
 
+import logging
 import os
 
 wsgi_app = "config.wsgi:application"
@@ -19,3 +20,8 @@ preload_app = True
 keepalive = 75
 # Its default path is per user, so two instances on one host would collide.
 control_socket_disable = True
+
+# This warning quotes the malformed line of a header or body, which can hold a credential.
+logging.getLogger("gunicorn.error").addFilter(
+    lambda record: not record.getMessage().startswith("Invalid request")
+)

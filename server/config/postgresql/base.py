@@ -10,8 +10,8 @@ from typing import Any
 import psycopg
 from django.db.backends.postgresql import base
 
-# Shared by all threads of the process, as the pool is.
-outage_suspected = threading.Event()
+# Shared by all threads of the process, as the pool is. Unset until the first connection succeeds.
+server_reachable = threading.Event()
 
 
 class DatabaseWrapper(base.DatabaseWrapper):
@@ -19,16 +19,16 @@ class DatabaseWrapper(base.DatabaseWrapper):
         if self.pool is None:
             return super().get_new_connection(conn_params)
 
-        if not outage_suspected.is_set():
+        if server_reachable.is_set():
             try:
                 return self.get_checked_connection(conn_params)
             except psycopg.OperationalError:
-                outage_suspected.set()
+                server_reachable.clear()
 
         # A direct connection raises as soon as the server refuses it.
         psycopg.connect(**conn_params).close()
         self.pool.check()
-        outage_suspected.clear()
+        server_reachable.set()
         return self.get_checked_connection(conn_params)
 
     def get_checked_connection(self, conn_params: dict[str, Any]) -> Any:
@@ -42,5 +42,5 @@ class DatabaseWrapper(base.DatabaseWrapper):
 
     def close(self) -> None:
         if self.connection is not None and self.connection.broken:
-            outage_suspected.set()
+            server_reachable.clear()
         super().close()

@@ -52,7 +52,8 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
 def render_dependency_error(error: Exception) -> Response:
     dependency_name = "database" if isinstance(error, DATABASE_ERRORS) else "file storage"
     message = f"{dependency_name} is unavailable"
-    logger.error(message, exc_info=error)
+    # One line and no traceback, because an outage fails every request.
+    logger.error("%s: %s: %s", message, type(error).__name__, str(error).partition("\n")[0])
     return Response(
         {"code": "service_unavailable", "message": message},
         status=status.HTTP_503_SERVICE_UNAVAILABLE,

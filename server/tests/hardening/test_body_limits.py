@@ -1,7 +1,9 @@
 from uuid import UUID
 
 import pytest
+from channels.testing import HttpCommunicator
 
+from config.asgi import application
 from fairday import limits
 from fairday.api.body_limits.middleware import MULTIPART_OVERHEAD_BYTES
 
@@ -32,3 +34,13 @@ def test_multipart_content_type_does_not_raise_the_json_limit(guest_client):
     response = guest_client.post("/auth/signin", body, format="multipart")
 
     assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+
+
+async def test_final_chunk_past_the_limit_answers_413_on_asgi(transactional_db):
+    body = b" " * (limits.MAX_JSON_BYTES + 1)
+    communicator = HttpCommunicator(application, "POST", "/auth/signin", body)
+
+    response = await communicator.get_response(timeout=10)
+    await communicator.wait()
+
+    assert response["status"] == 413

@@ -12,10 +12,15 @@ def launcher(transactional_db, tmp_path):
 
 
 @pytest.fixture(scope="package")
-def web_server_addresses(django_db_setup, tmp_path_factory):
-    """One server of each kind, shared by the tests. Neither can reach Redis."""
+def shared_launcher(django_db_setup, tmp_path_factory):
     with closing(ProcessLauncher(tmp_path_factory.mktemp("servers"))) as launcher:
-        yield {name: launcher.start_web_server(name) for name in ("gunicorn", "uvicorn")}
+        yield launcher
+
+
+@pytest.fixture(scope="package")
+def web_server_addresses(shared_launcher):
+    """One server of each kind, shared by the tests. Neither can reach Redis."""
+    return {name: shared_launcher.start_web_server(name) for name in ("gunicorn", "uvicorn")}
 
 
 @pytest.fixture(params=["gunicorn", "uvicorn"])

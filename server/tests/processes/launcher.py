@@ -62,12 +62,17 @@ class ProcessLauncher:
                 start_new_session=True,
             )
         self.processes.append(process)
+        return process
+
+    def start_server(self, port, *command):
+        process = self.start_process(*command)
+        wait_until(lambda: is_listening(port) or process.poll() is not None)
+        assert process.poll() is None, self.log_path.read_text()
 
     def start_redis(self):
         port = urlsplit(self.environment["REDIS_URL"]).port
         options = ["--bind", HOST, "--port", str(port), "--dir", self.output_directory]
-        self.start_process("redis-server", *options)
-        wait_until(lambda: is_listening(port))
+        self.start_server(port, "redis-server", *options)
 
     def start_celery(self):
         arguments = ["--app=config", "worker", "--beat", "--concurrency=1"]
@@ -80,8 +85,7 @@ class ProcessLauncher:
             "gunicorn": ["--config=config/gunicorn.py", f"--bind={HOST}:{port}", "--workers=1"],
             "uvicorn": ["config.asgi:application", f"--host={HOST}", f"--port={port}"],
         }
-        self.start_process(sys.executable, "-m", server_name, *options[server_name])
-        wait_until(lambda: is_listening(port))
+        self.start_server(port, sys.executable, "-m", server_name, *options[server_name])
         return f"{HOST}:{port}"
 
     def close(self):

@@ -37,6 +37,16 @@ def test_database_outage_answers_503(address):
     assert (status, body["code"]) == (503, "service_unavailable")
 
 
+def test_database_outage_is_logged_with_its_cause(address, shared_launcher):
+    send_request(address, "GET", "/schools")
+
+    with simulate_database_outage():
+        send_request(address, "GET", "/schools")
+
+    logged_cause = shared_launcher.log_path.read_text().rpartition("database is unavailable")[2]
+    assert "not currently accepting connections" in logged_cause.splitlines()[0]
+
+
 @pytest.mark.parametrize("failed_request_count", [0, 2])
 def test_first_request_after_a_database_outage_succeeds(address, failed_request_count):
     send_request(address, "GET", "/schools")

@@ -1,3 +1,6 @@
+from contextlib import closing
+from http.client import HTTPConnection
+
 import pytest
 from django.core.files.base import ContentFile
 from django.test.client import BOUNDARY, MULTIPART_CONTENT, encode_multipart
@@ -6,7 +9,7 @@ from django.utils import timezone
 from fairday.limits import MAX_JSON_BYTES, MEBIBYTE
 from fairday.services.tokens import issue_token
 from tests.factories import PDF_BYTES
-from tests.processes.clients import send_request
+from tests.processes.clients import TIMEOUT_SECONDS, send_request
 
 
 @pytest.fixture(params=["content-length", "chunked"])
@@ -72,3 +75,13 @@ def test_large_upload_with_an_expired_token_receives_401(address, encode_body, s
     status, body = upload_resume(address, token, b"x" * 4 * MEBIBYTE, encode_body)
 
     assert (status, body["code"]) == (401, "invalid_token")
+
+
+def test_malformed_chunk_is_refused_without_being_logged(address, shared_launcher):
+    with closing(HTTPConnection(address, timeout=TIMEOUT_SECONDS)) as connection:
+        body = b'{"password": "secret-password"}\r\n'
+        connection.request("POST", "/auth/signin", body, {"Transfer-Encoding": "chunked"})
+        status = connection.getresponse().status
+
+    assert status == 400
+    assert "secret-password" not in shared_launcher.log_path.read_text()

@@ -51,8 +51,7 @@ class LimitedRequest:
         if has_more_body and self.received_bytes <= self.max_bytes:
             return message
         # Django reads the headers after the body, and DRF ignores a body without this one.
-        self.content_length = str(self.received_bytes).encode()
-        self.scope["headers"].append((b"content-length", self.content_length))
+        self.scope["headers"].append((b"content-length", str(self.received_bytes).encode()))
         self.is_truncated = has_more_body
         return {**message, "more_body": False}
 
