@@ -4,12 +4,19 @@ import usePullToRefresh from '../../hooks/usePullToRefresh';
 
 const CONTENT_STYLE = { ...CONTENT_INSETS, gap: CARD_GAP };
 
-/** A screen's scrolling stack of cards. `onRefresh` returns a promise and enables pull to refresh. */
-export default function ScrollContent({ onRefresh, ...scrollViewProps }) {
+/**
+ * A screen's scrolling stack of cards. `onRefresh` returns a promise and enables pull to refresh.
+ * `ScrollComponent` is Reanimated's ScrollView where a gesture drives the scrolling.
+ */
+export default function ScrollContent({
+  onRefresh,
+  ScrollComponent = ScrollView,
+  ...scrollViewProps
+}) {
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
-    <ScrollView
+    <ScrollComponent
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
