@@ -1,1 +1,8 @@
-export default function useRecordSync() {}
+import { useEffect } from 'react';
+import useServices from './useServices';
+
+export default function useRecordSync() {
+  const { recordSync } = useServices();
+
+  useEffect(() => recordSync.startAutomaticSync(), [recordSync]);
+}

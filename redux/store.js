@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import accountSlice from './slices/account';
+import clockSlice from './slices/clock';
 import favoritesSlice from './slices/favorites';
 import notesSlice from './slices/notes';
 import preferencesSlice from './slices/preferences';
@@ -8,7 +9,7 @@ import preferencesSlice from './slices/preferences';
 // A change to the shape of any slice needs a new version and a tested redux-persist migration.
 const PERSISTED_STATE_VERSION = 1;
 
-const SLICES = [accountSlice, favoritesSlice, notesSlice, preferencesSlice];
+const SLICES = [accountSlice, clockSlice, favoritesSlice, notesSlice, preferencesSlice];
 
 function createPersistedReducer(slice, storage) {
   return persistReducer(
@@ -30,5 +31,15 @@ export function createStore(storage) {
     ),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
+  });
+}
+
+/** Calls `listener(value, previousValue)` on each change. Returns the unsubscribe function. */
+export function observeStore(store, selectValue, listener) {
+  let value = selectValue(store.getState());
+  return store.subscribe(() => {
+    const previousValue = value;
+    value = selectValue(store.getState());
+    if (value !== previousValue) listener(value, previousValue);
   });
 }

@@ -4,21 +4,30 @@ import { createStore } from '../redux/store';
 import { createHttpClient } from './api/httpClient';
 import { createQueryClient } from './api/queryClient';
 import { createSession } from './api/session';
+import { createQueryPersistence } from './offline/queryPersistence';
+import { createRecordSync } from './offline/recordSync';
 import { createServerClock } from './offline/serverClock';
+import { createStateStorage } from './offline/stateStorage';
 
 /** Builds the app's long-lived objects on `deviceServices` and restores their stored state. */
 export async function createRuntime(deviceServices) {
   const { apiUrl, httpAdapter, storage, tokenStorage } = deviceServices;
-  const store = createStore(storage);
+  const stateStorage = createStateStorage({
+    storage,
+    releaseSpace: () => queryPersistence.evictQuery(),
+  });
+  const store = createStore(stateStorage);
   const queryClient = createQueryClient();
-  const serverClock = createServerClock();
+  const serverClock = createServerClock({ store, queryClient });
   const session = createSession({ tokenStorage, onExpire: () => store.dispatch(expireSession()) });
   const httpClient = createHttpClient({ apiUrl, httpAdapter, session, serverClock });
+  const services = { ...deviceServices, store, queryClient, serverClock, session, httpClient };
+  const queryPersistence = createQueryPersistence(services);
 
   const persistor = await rehydrateStore(store);
-  await restoreSession(store, session);
+  await Promise.all([restoreSession(store, session), queryPersistence.startPersisting()]);
 
-  return { ...deviceServices, store, persistor, queryClient, serverClock, session, httpClient };
+  return { ...services, persistor, stateStorage, recordSync: createRecordSync(services) };
 }
 
 function rehydrateStore(store) {

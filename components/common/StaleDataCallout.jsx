@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import useNow from '../../hooks/useNow';
 import useQueryFreshness from '../../hooks/useQueryFreshness';
-import { formatTimestamp } from '../../utils/fairTime';
+import useUpdatedTime from '../../hooks/useUpdatedTime';
 import Callout from './Callout';
 
 /** Says how old the data of `query` is while it cannot be refreshed. Otherwise renders `fallback`. */
 export default function StaleDataCallout({ query, timezone, fallback = null }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const time = useUpdatedTime(query, timezone);
   const freshness = useQueryFreshness(query);
 
   if (freshness === 'fresh' || query.data === undefined) return fallback;
 
-  const time = formatTimestamp(query.dataUpdatedAt, timezone, now);
   if (freshness === 'offline') {
     return (
       <Callout tone="warning" icon="cloud-offline-outline" title={t('offlineSince', { time })} />

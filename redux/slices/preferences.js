@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { clearOwnerData } from '../actions';
-import { selectOwnerId } from './account';
+import { adoptGuestData, clearOwnerData } from '../actions';
+import { GUEST_OWNER_ID, selectOwnerId } from './account';
 
 const preferencesSlice = createSlice({
   name: 'preferences',
@@ -18,6 +18,12 @@ const preferencesSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
+    builder.addCase(adoptGuestData, ({ pitchByOwnerId }, { payload: userId }) => {
+      // If both have a pitch, each keeps their own, so that neither text is overwritten.
+      if (!pitchByOwnerId[GUEST_OWNER_ID] || pitchByOwnerId[userId]) return;
+      pitchByOwnerId[userId] = pitchByOwnerId[GUEST_OWNER_ID];
+      delete pitchByOwnerId[GUEST_OWNER_ID];
+    });
     builder.addCase(clearOwnerData, (state, { payload: ownerId }) => {
       delete state.pitchByOwnerId[ownerId];
       // Filters can reveal a student's work authorization to the phone's next user.

@@ -16,12 +16,13 @@ export function createHttpClient({ apiUrl, httpAdapter, session, serverClock }) 
 
   httpClient.interceptors.request.use((config) => {
     config.headers.set(session.getHeaders());
+    config.sentAt = Date.now();
     return config;
   });
 
   httpClient.interceptors.response.use(
     (response) => {
-      serverClock.recordDateHeader(response.headers.date);
+      serverClock.recordDateHeader(response.headers.date, response.config.sentAt);
       return response;
     },
     ({ config, message, response }) => {
