@@ -8,14 +8,16 @@ import SearchField from './SearchField';
 import VirtualList from './VirtualList';
 
 /** A searchable list of ChoiceRow options, for a Sheet with `hasOwnList`. */
-export default function ChoiceList({ options, selectedValues, isMultiple = false, onSelect }) {
+export default function ChoiceList({
+  options,
+  selectedValues,
+  isMultiple = false,
+  getSearchText = ({ label, description = '' }) => `${label} ${description}`,
+  onSelect,
+}) {
   const { t } = useTranslation();
   const { searchText, appliedSearchText, setSearchText } = useSearchText();
-  const visibleOptions = filterByText(
-    options,
-    appliedSearchText,
-    ({ label, description = '' }) => `${label} ${description}`,
-  );
+  const visibleOptions = filterByText(options, appliedSearchText, getSearchText);
 
   return (
     <>
