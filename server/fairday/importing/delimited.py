@@ -16,7 +16,6 @@ from fairday.importing.problems import ImportErrorCode, Problem, TableError
 from fairday.importing.sheets import (
     MAX_COLUMNS,
     Sheet,
-    SheetRow,
     TooManyColumnsError,
     collect_filled_rows,
 )
