@@ -75,6 +75,7 @@ export default function useForm({ initialValues, validationSchema, onSubmit }) {
     isSubmitting: formik.isSubmitting,
     submitError: hasServerFieldError ? undefined : error,
     setFieldValue: formik.setFieldValue,
+    setValues: formik.setValues,
     resetForm: formik.resetForm,
     submitForm,
     getFieldProps,

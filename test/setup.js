@@ -8,7 +8,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: false, timeZone: process.env.TZ }],
+}));
 
 // The jestSetup of FlashList 2.0.2 replaces the list with an export that does not exist.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

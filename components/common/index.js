@@ -37,6 +37,7 @@ export { default as StaleDataCallout } from './StaleDataCallout';
 export { default as StatRow } from './StatRow';
 export { default as SurfaceCard } from './SurfaceCard';
 export { default as SwitchRow } from './SwitchRow';
+export { default as SwitchTrack } from './SwitchTrack';
 export { default as Tag } from './Tag';
 export { default as Text } from './Text';
 export { default as TextButton } from './TextButton';

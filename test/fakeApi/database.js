@@ -18,6 +18,9 @@ export default class FakeDatabase {
   inviteCodes = [];
   fairs = [];
   directoriesByFairId = {};
+  withdrawnEmployers = [];
+  /** What the import route reads in place of the uploaded file. */
+  spreadsheet = null;
   slots = [];
   bookings = [];
   waitlistEntries = [];
