@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ROUTES } from '../../constants/routes';
+import useFairNavigation from '../../hooks/useFairNavigation';
+import useIsOnline from '../../hooks/useIsOnline';
+import { formatBookedLabel } from '../../utils/employerLabels';
+import { Button, Text } from '../common';
+
+function Caption({ text }) {
+  return (
+    <Text variant="bodySmall" color="onSurfaceMuted" style={styles.caption}>
+      {text}
+    </Text>
+  );
+}
+
+/** Shows the student's held `booking`, or else the button that starts one. */
+export default function BookingFooter({ fair, employerId, booking, isStaff }) {
+  const { t } = useTranslation('employers');
+  const { openTab, startBooking } = useFairNavigation(fair.id);
+  const isOnline = useIsOnline();
+
+  if (booking) {
+    return (
+      <>
+        <Caption text={t('detail.bookingCaption', { recruiterName: booking.recruiterName })} />
+        <Button
+          tone="success"
+          icon="checkmark-circle"
+          label={formatBookedLabel(booking, fair)}
+          onPress={() => openTab(ROUTES.myDay)}
+        />
+      </>
+    );
+  }
+
+  const isDisabled = isStaff || !isOnline;
+  return (
+    <>
+      {isDisabled && (
+        <Caption text={t(`detail.disabledReasons.${isStaff ? 'staff' : 'offline'}`)} />
+      )}
+      <Button
+        icon="calendar-outline"
+        label={t('bookTime')}
+        disabled={isDisabled}
+        onPress={() => startBooking(employerId)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { textAlign: 'center' },
+});

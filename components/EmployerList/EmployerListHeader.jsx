@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CARD_GAP } from '../../constants/theme';
+import useNow from '../../hooks/useNow';
+import useQueryFreshness from '../../hooks/useQueryFreshness';
+import { formatTimestamp } from '../../utils/fairTime';
+import { StaleDataCallout, Text, WrapRow } from '../common';
+import BookingBanner from '../Fair/BookingBanner';
+
+export default function EmployerListHeader({ fair, directoryQuery, visibleCount }) {
+  const { t } = useTranslation('employers');
+  const now = useNow();
+  const isFresh = useQueryFreshness(directoryQuery) === 'fresh';
+  const totalCount = directoryQuery.data.length;
+  const updateTime = formatTimestamp(directoryQuery.dataUpdatedAt, fair.timezone, now);
+
+  return (
+    <View style={styles.header}>
+      <StaleDataCallout
+        query={directoryQuery}
+        timezone={fair.timezone}
+        fallback={<BookingBanner fair={fair} />}
+      />
+      <WrapRow style={styles.summary}>
+        <Text variant="titleMedium" aria-live="polite">
+          {visibleCount === totalCount
+            ? t('fairs:employerCount', { count: totalCount })
+            : t('resultCount', { visibleCount, count: totalCount })}
+        </Text>
+        {isFresh && (
+          <Text variant="bodySmall" color="onSurfaceMuted">
+            {t('common:updatedAt', { time: updateTime })}
+          </Text>
+        )}
+      </WrapRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  summary: { justifyContent: 'space-between' },
+});

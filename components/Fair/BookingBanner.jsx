@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import useNow from '../../hooks/useNow';
+import { getFairPhase } from '../../utils/fairTime';
+import { Callout } from '../common';
+
+/** Says whether `fair` takes bookings. */
+export default function BookingBanner({ fair }) {
+  const { t } = useTranslation('employers');
+  const now = useNow();
+
+  if (getFairPhase(fair, now) === 'past') {
+    return <Callout icon="flag-outline" title={t('banner.ended')} />;
+  }
+  if (!fair.bookingEnabled) return <Callout title={t('banner.off')} body={t('banner.offBody')} />;
+  return <Callout tone="brand" icon="calendar-outline" title={t('banner.on')} />;
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import favoritesSlice from '../redux/slices/favorites';
+import notesSlice from '../redux/slices/notes';
+import { showToast } from '../services/toast';
+import { findHeldBooking, findOfferRestriction } from '../utils/bookingRules';
+import { getFairPhase } from '../utils/fairTime';
+import { useDirectoryQuery, useFairQuery, useStudentBookingsQuery } from './queries';
+import useAccount from './useAccount';
+import useFairBookings from './useFairBookings';
+import useFairPrefetch from './useFairPrefetch';
+import useFairSubscription from './useFairSubscription';
+import useNow from './useNow';
+import useServices from './useServices';
+
+/** Returns `{ id, name }` from the student's own records, which outlive a directory item. */
+function useRecordedEmployer(employerId) {
+  // Tombstones count too, so that removing the star keeps the name on screen.
+  const favoritesByKey = useSelector(favoritesSlice.selectRecordsByKey);
+  const notes = useSelector(notesSlice.selectLiveRecords);
+  const { data: bookings = [] } = useStudentBookingsQuery();
+
+  const namingRecord = [...Object.values(favoritesByKey), ...notes, ...bookings].find(
+    (record) => record.employerId === employerId,
+  );
+  return namingRecord && { id: employerId, name: namingRecord.employerName };
+}
+
+export default function useEmployerDetail({ fairId, employerId }) {
+  // A link opens this screen without the fair's tabs, which otherwise make these two calls.
+  useFairPrefetch(fairId);
+  useFairSubscription(fairId);
+
+  const { t } = useTranslation('employers');
+  const { system } = useServices();
+  const { user } = useAccount();
+  const now = useNow();
+  const fairQuery = useFairQuery(fairId);
+  const directoryQuery = useDirectoryQuery(fairId);
+  const booking = findHeldBooking(useFairBookings(fairId), employerId);
+  const recordedEmployer = useRecordedEmployer(employerId);
+
+  const fair = fairQuery.data;
+  const employer = directoryQuery.data?.find(({ id }) => id === employerId);
+  const isFairOver = fair !== undefined && getFairPhase(fair, now) === 'past';
+  const restriction = findOfferRestriction({ fair, employer, user, isFairOver });
+  // Staff see what a student would, with the booking button disabled.
+  const isStaff = restriction === 'staff';
+
+  return {
+    fairQuery,
+    directoryQuery,
+    employer,
+    recordedEmployer,
+    booking,
+    restriction: isStaff ? undefined : restriction,
+    isStaff,
+    refreshEmployer: () => Promise.all([fairQuery.refetch(), directoryQuery.refetch()]),
+    openWebsite: (url) =>
+      system
+        .openWebsite(url)
+        .catch(() => showToast({ tone: 'error', title: t('detail.websiteFailed') })),
+  };
+}
