@@ -30,3 +30,7 @@ export function getNameTone(name) {
   const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
   return NAME_TONES[checksum % NAME_TONES.length];
 }
+
+export function countWords(text) {
+  return text.split(/\s+/).filter((word) => /[\p{L}\p{N}]/u.test(word)).length;
+}
