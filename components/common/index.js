@@ -29,6 +29,7 @@ export { default as RowGroup } from './RowGroup';
 export { default as ScreenLayout } from './ScreenLayout';
 export { default as ScrollContent } from './ScrollContent';
 export { default as SearchField } from './SearchField';
+export { default as SectionBoundary } from './SectionBoundary';
 export { default as SectionTitle } from './SectionTitle';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as SelectField } from './SelectField';
