@@ -1,0 +1,18 @@
+import { Text } from '../common';
+
+/** The line under a row of CompactFields: the message of `error`, or else `hint`. */
+export default function PanelMessage({ error, hint }) {
+  if (!error && !hint) return null;
+
+  return (
+    <Text
+      role={error && 'alert'}
+      aria-live="polite"
+      variant="bodySmall"
+      color="onSurfaceVariant"
+      tone={error && 'error'}
+    >
+      {error?.message ?? hint}
+    </Text>
+  );
+}

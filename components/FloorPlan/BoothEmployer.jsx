@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ROUTES } from '../../constants/routes';
+import { CARD_PADDING } from '../../constants/theme';
+import useBookingStatus from '../../hooks/useBookingStatus';
+import useFairNavigation from '../../hooks/useFairNavigation';
+import { formatTime } from '../../utils/fairTime';
+import { formatBooth, joinDetails } from '../../utils/text';
+import { Button, ButtonRow, EmployerLogo, IconButton, ListRow } from '../common';
+import FavoriteButton from '../Fair/FavoriteButton';
+
+/** One employer on the card of the selected booth. `onClose` adds the card's close button. */
+export default function BoothEmployer({ fair, employer, visitText, onClose }) {
+  const { t } = useTranslation('floorPlan');
+  const { openEmployer, openTab, startBooking } = useFairNavigation(fair.id);
+  const getBookingStatus = useBookingStatus(fair);
+  const { booking, isBookable } = getBookingStatus(employer);
+
+  return (
+    <View style={styles.employer}>
+      <ListRow
+        title={employer.name}
+        subtitle={joinDetails([formatBooth(employer.boothCode), visitText])}
+        leading={<EmployerLogo name={employer.name} logoUrl={employer.logoUrl} />}
+        action={
+          <View style={styles.actions}>
+            <FavoriteButton fairId={fair.id} employer={employer} />
+            {onClose && (
+              <IconButton
+                isPlain
+                icon="close"
+                color="onSurfaceMuted"
+                label={t('closeCard')}
+                onPress={onClose}
+              />
+            )}
+          </View>
+        }
+      />
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="outlined"
+          label={t('details')}
+          aria-label={t('detailsLabel', { name: employer.name })}
+          onPress={() => openEmployer(employer.id)}
+        />
+        {booking && (
+          <Button
+            isCompact
+            tone="success"
+            label={t('booked', { time: formatTime(booking.startsAt, fair.timezone) })}
+            onPress={() => openTab(ROUTES.myDay)}
+          />
+        )}
+        {!booking && isBookable && (
+          <Button isCompact label={t('book')} onPress={() => startBooking(employer.id)} />
+        )}
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  employer: { paddingTop: 2, paddingBottom: CARD_PADDING },
+  actions: { flexDirection: 'row' },
+});

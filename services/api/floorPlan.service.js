@@ -1,0 +1,18 @@
+/** @import { Booth, BoothInputRequest, Fair } from './schema' */
+
+import { uploadFile } from './httpClient';
+
+/** @returns {Promise<Fair>} */
+export function uploadFloorPlan(httpClient, { fairId, file, onProgress }) {
+  const url = `/fairs/${fairId}/floor-plan`;
+  return uploadFile(httpClient, { method: 'put', url, file, onProgress });
+}
+
+/**
+ * @param {{ fairId: string, booths: BoothInputRequest[] }} variables
+ * @returns {Promise<Booth[]>}
+ */
+export async function updateBooths(httpClient, { fairId, booths }) {
+  const response = await httpClient.put(`/fairs/${fairId}/booths`, booths);
+  return response.data;
+}
