@@ -9,6 +9,7 @@ export default {
       [ROUTES.home]: '',
       [ROUTES.profile]: 'profile',
       [ROUTES.employerDetail]: 'fairs/:fairId/employers/:employerId',
+      [ROUTES.bookTime]: 'fairs/:fairId/employers/:employerId/book',
       [ROUTES.fairHome]: {
         path: 'fairs/:fairId',
         screens: {
