@@ -1,0 +1,35 @@
+import { useRoute } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { ROUTES } from '../constants/routes';
+import { selectExpiredUser } from '../redux/slices/account';
+import { signIn } from '../services/api/accounts.service';
+import { signInSchema } from '../utils/accountForms';
+import useAuthNavigation from './useAuthNavigation';
+import useBookingDetour from './useBookingDetour';
+import useForm from './useForm';
+import useServices from './useServices';
+import useSessionStart from './useSessionStart';
+
+export default function useSignIn() {
+  const { params } = useRoute();
+  const { httpClient } = useServices();
+  const expiredUser = useSelector(selectExpiredUser);
+  const bookingDetour = useBookingDetour();
+  const { openAuthScreen, switchAuthScreen } = useAuthNavigation();
+  const { enterAccount, guestDataDialogProps } = useSessionStart();
+
+  const form = useForm({
+    initialValues: { email: params?.email || expiredUser?.email || '', password: '' },
+    validationSchema: signInSchema,
+    onSubmit: async (credentials) => enterAccount(await signIn(httpClient, credentials)),
+  });
+
+  return {
+    form,
+    bookingDetour,
+    guestDataDialogProps,
+    isSessionExpired: expiredUser !== null,
+    openPasswordReset: () => openAuthScreen(ROUTES.passwordReset, form.values.email),
+    openSignUp: () => switchAuthScreen(ROUTES.signUp, expiredUser ? '' : form.values.email),
+  };
+}
