@@ -14,6 +14,7 @@ import myDay from './myDay.json';
 import notes from './notes.json';
 import profile from './profile.json';
 import recruiter from './recruiter.json';
+import report from './report.json';
 import tips from './tips.json';
 
 export default {
@@ -33,5 +34,6 @@ export default {
   notes,
   profile,
   recruiter,
+  report,
   tips,
 };
