@@ -1,4 +1,6 @@
 import { hasOverlap } from './appointmentTime';
+import { compareBoothCodes } from './boothCodes';
+import { isPlaced } from './planGeometry';
 
 /** Favorites without a `visitOrder` go last, in the order in which they were starred. */
 function compareFavorites(first, second) {
@@ -48,10 +50,19 @@ export function buildDaySchedule({ bookings, favorites, directory }) {
   };
 }
 
-/** Returns an edit for each favorite whose `visitOrder` differs from its index in `visits`. */
-export function buildVisitOrderEdits(visits) {
-  return visits.flatMap(({ favorite: { fairId, employerId, visitOrder } }, index) =>
-    visitOrder === index ? [] : { fairId, employerId, visitOrder: index },
+/** Returns the favorite edits that store the order of `visits`. */
+export function buildOrderEdits(visits) {
+  return visits.map(({ favorite: { fairId, employerId } }, visitOrder) => ({
+    fairId,
+    employerId,
+    visitOrder,
+  }));
+}
+
+/** Omits unmoved favorites, since a needless write would beat another device's earlier edit. */
+export function buildChangedOrderEdits(visits) {
+  return buildOrderEdits(visits).filter(
+    (edit, index) => edit.visitOrder !== visits[index].favorite.visitOrder,
   );
 }
 
@@ -59,4 +70,14 @@ export function moveVisit(visits, fromIndex, toIndex) {
   const movedVisits = [...visits];
   movedVisits.splice(toIndex, 0, ...movedVisits.splice(fromIndex, 1));
   return movedVisits;
+}
+
+export function sortVisitsByBooth(visits) {
+  return [...visits].sort((first, second) =>
+    compareBoothCodes(first.employer.boothCode, second.employer.boothCode),
+  );
+}
+
+export function isOnFloorPlan(fair, employer) {
+  return Boolean(fair.floorPlanUrl) && isPlaced(employer);
 }

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import useIsOnline from '../../hooks/useIsOnline';
+import DisabledReason from '../Booking/DisabledReason';
+import { Button, ErrorCallout } from '../common';
+
+/** A booking step's button, under its `error`. It is disabled offline, with the reason. */
+export default function BookingFooter({ error, disabled = false, ...buttonProps }) {
+  const { t } = useTranslation('booking');
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      {isOnline ? <ErrorCallout error={error} /> : <DisabledReason text={t('offline')} />}
+      <Button disabled={disabled || !isOnline} {...buttonProps} />
+    </>
+  );
+}

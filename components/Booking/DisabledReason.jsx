@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { Text } from '../common';
+
+/** Says why the buttons below it are disabled. */
+export default function DisabledReason({ text }) {
+  return (
+    <Text aria-live="polite" variant="bodyMedium" color="onSurfaceVariant" style={styles.text}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import useFairNavigation from '../../hooks/useFairNavigation';
+import { isOnFloorPlan } from '../../utils/daySchedule';
+import AppointmentSummary from '../Booking/AppointmentSummary';
+import DisabledReason from '../Booking/DisabledReason';
+import { Button, ButtonRow, Sheet } from '../common';
+
+export default function AppointmentSheet({
+  visible,
+  fair,
+  appointment: { booking, employer },
+  changeRestriction,
+  onCancelBooking,
+  onDismiss,
+}) {
+  const { t } = useTranslation('myDay');
+  const { openEmployer, showOnMap, startBooking } = useFairNavigation(fair.id);
+  const isRestricted = changeRestriction !== undefined;
+
+  function getLinkProps(openTarget) {
+    return {
+      isCompact: true,
+      variant: 'outlined',
+      onPress() {
+        onDismiss();
+        openTarget(employer.id);
+      },
+    };
+  }
+
+  return (
+    <Sheet visible={visible} title={t('yourBooking')} onDismiss={onDismiss}>
+      <AppointmentSummary fair={fair} employer={employer} appointment={booking} />
+      <ButtonRow>
+        <Button icon="business-outline" label={t('details')} {...getLinkProps(openEmployer)} />
+        {isOnFloorPlan(fair, employer) && (
+          <Button icon="map-outline" label={t('showOnMap')} {...getLinkProps(showOnMap)} />
+        )}
+      </ButtonRow>
+      {isRestricted && <DisabledReason text={t(`changeRestrictions.${changeRestriction}`)} />}
+      <ButtonRow>
+        <Button
+          icon="swap-horizontal-outline"
+          label={t('reschedule')}
+          disabled={isRestricted}
+          {...getLinkProps(startBooking)}
+        />
+        <Button
+          isCompact
+          tone="error"
+          label={t('cancellation.confirm')}
+          disabled={isRestricted}
+          onPress={onCancelBooking}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}
