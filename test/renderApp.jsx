@@ -17,14 +17,20 @@ async function storeSession({ api, device, user }) {
 
 /**
  * Launches the whole app over `api`, signed in as `user` if given, and from `link` if given
- * (a path such as `fairs/${fair.id}/my-day`).
+ * (a path such as `fairs/${fair.id}/my-day`). `wrapper` is an optional component around the app.
  */
-export default async function renderApp({ api, user, link, device = createFakeDevice(api) }) {
+export default async function renderApp({
+  api,
+  user,
+  link,
+  wrapper,
+  device = createFakeDevice(api),
+}) {
   let view;
 
   async function launchApp(initialLink) {
     Linking.getInitialURL.mockResolvedValue(initialLink ? `fairday://${initialLink}` : null);
-    view = render(<App services={device} />);
+    view = render(<App services={device} />, { wrapper });
     // React defers the renders of an act scope to its end, and each render starts further requests.
     for (let step = 0; step < 4; step += 1) await advanceTime(SETTLE_TIME_MS);
   }
