@@ -2,10 +2,12 @@ import useLiveUpdates from '../hooks/useLiveUpdates';
 import useRecordSync from '../hooks/useRecordSync';
 import useReminders from '../hooks/useReminders';
 import useSessionMonitor from '../hooks/useSessionMonitor';
+import useStorageMonitor from '../hooks/useStorageMonitor';
 
 /** Runs the work that belongs to no screen. It mounts once navigation is ready. */
 export default function BackgroundTasks() {
   useSessionMonitor();
+  useStorageMonitor();
   useRecordSync();
   useLiveUpdates();
   useReminders();

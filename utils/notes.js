@@ -33,7 +33,7 @@ export function resolveEmployer({ employerId, employerName }, directory) {
 }
 
 /** Returns each employer of `records` once, by name. */
-export function resolveEmployers(records, directory) {
+function resolveEmployers(records, directory) {
   const recordsByEmployerId = new Map(records.map((record) => [record.employerId, record]));
   return [...recordsByEmployerId.values()]
     .map((record) => resolveEmployer(record, directory))
@@ -71,4 +71,11 @@ export function formatNotesAsText(fairName, groups) {
     return [heading, ...notes.map(formatNote)].join('\n');
   });
   return [i18n.t('notes:sharedText.title', { fairName }), ...sections].join('\n\n');
+}
+
+/** Returns whom a new note can be about: the employers of `references`, then all others. */
+export function listNoteSubjects(references, directory) {
+  const ownEmployers = resolveEmployers(references, directory);
+  const ownIds = new Set(ownEmployers.map(({ id }) => id));
+  return [...ownEmployers, ...(directory ?? []).filter(({ id }) => !ownIds.has(id))];
 }
