@@ -100,7 +100,7 @@ export function createFakeApi() {
 
     const interceptor = interceptorsByPattern.get(pattern);
     const [status, body] = await (interceptor ? interceptor(respond) : respond());
-    return [status, JSON.stringify(body), { date: new Date().toUTCString() }];
+    return [status, JSON.stringify(body), { date: new Date(database.getTime()).toUTCString() }];
   });
 
   return api;

@@ -29,6 +29,12 @@ export default class FakeDatabase {
   tips = [];
   notifications = [];
   announcements = [];
+  /** The server's time minus the phone's. */
+  clockOffsetMs = 0;
+
+  getTime() {
+    return Date.now() + this.clockOffsetMs;
+  }
 
   addFair(overrides) {
     const fair = buildFair(this.school, overrides);

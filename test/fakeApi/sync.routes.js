@@ -18,9 +18,9 @@ function getRejectionCode(record) {
 }
 
 /** The last write wins. A future time is clamped, and a retry of a clamped write is ignored. */
-function mergeRecord(table, storedRecord, record) {
+function mergeRecord({ table, storedRecord, record, now }) {
   const claimedTime = Date.parse(record.updatedAt);
-  const time = Math.min(claimedTime, Date.now());
+  const time = Math.min(claimedTime, now);
   const version = { ...record, updatedAt: new Date(time).toISOString() };
   if (claimedTime > time) version.claimedFutureTime = claimedTime;
 
@@ -44,7 +44,7 @@ function createSyncHandler(tableName, getKey) {
       const storedRecord = getOwnRecords().find((stored) => getKey(stored) === getKey(record));
       const code = getRejectionCode(record);
       if (code) rejectedRecords.push({ index, code, message: `record ${index} is invalid` });
-      else mergeRecord(table, storedRecord, record);
+      else mergeRecord({ table, storedRecord, record, now: database.getTime() });
     });
 
     const records = getOwnRecords().map(({ userId, claimedFutureTime, ...record }) => record);
