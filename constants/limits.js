@@ -9,6 +9,7 @@ export const MIN_SLOT_MINUTES = 5;
 export const MAX_SLOT_MINUTES = 30;
 export const MAX_SLOT_CAPACITY = 3;
 export const MAX_SLOTS_PER_REQUEST = 100;
+export const MAX_GAP_MINUTES = 24 * 60;
 export const MAX_RATING = 5;
 
 export const MIN_PASSWORD_LENGTH = 8;

@@ -33,8 +33,8 @@ export const ROUTES = {
   fairEditor: 'FairEditor', // fairId?
   fairReport: 'FairReport', // fairId
   announcements: 'Announcements', // fairId
-  students: 'Students', // fairId?
-  studentDetail: 'StudentDetail', // studentId
+  students: 'Students', // fairId
+  studentDetail: 'StudentDetail', // student: { id, displayName, email?, resume }
   employerRoster: 'EmployerRoster', // fairId
   employerEditor: 'EmployerEditor', // fairId, employerId?
   employerImport: 'EmployerImport', // fairId

@@ -1,8 +1,11 @@
 import useApiMutation from './useApiMutation';
 import useServices from './useServices';
 
-/** Returns a mutation that downloads `{ path, fileName, mimeType }` and opens the share sheet. */
-export default function useFileShare() {
+/**
+ * Returns a mutation that downloads `{ path, fileName, mimeType }` and opens the share sheet.
+ * `options` are those of `useApiMutation`.
+ */
+export default function useFileShare(options) {
   const { files, session } = useServices();
 
   return useApiMutation(async (httpClient, { path, fileName, mimeType }) => {
@@ -14,5 +17,5 @@ export default function useFileShare() {
       session.expireIfRejected(error, headers);
       throw error;
     }
-  });
+  }, options);
 }

@@ -7,6 +7,7 @@ import Touchable from './Touchable';
 /**
  * The row starts with `leading`, or with a tile of `icon` in `tone`. `children` go under the
  * subtitle. `trailing` is part of the pressable area; `action` is a separate control after it.
+ * `badge` is a Tag after the texts, which moves under them when they need the width.
  */
 export default function ListRow({
   title,
@@ -14,6 +15,7 @@ export default function ListRow({
   icon,
   tone,
   leading,
+  badge,
   trailing,
   action,
   onPress,
@@ -27,14 +29,17 @@ export default function ListRow({
     <View style={styles.row}>
       <Container style={styles.content} {...(onPress && { onPress, ...touchableProps })}>
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-        <View style={styles.texts}>
-          <Text variant="titleMedium">{title}</Text>
-          {Boolean(subtitle) && (
-            <Text variant="bodySmall" color="onSurfaceMuted">
-              {subtitle}
-            </Text>
-          )}
-          {children}
+        <View style={[styles.body, badge && styles.bodyWithBadge]}>
+          <View style={styles.texts}>
+            <Text variant="titleMedium">{title}</Text>
+            {Boolean(subtitle) && (
+              <Text variant="bodySmall" color="onSurfaceMuted">
+                {subtitle}
+              </Text>
+            )}
+            {children}
+          </View>
+          {badge}
         </View>
         {trailing}
         {hasChevron && <Icon name="chevron-forward" size={16} color="onSurfaceMuted" />}
@@ -54,7 +59,9 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 12,
   },
-  texts: { flex: 1, gap: 1 },
+  body: { flex: 1 },
+  bodyWithBadge: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
   // Aligns the glyph of a plain IconButton with the card's padding.
   action: { marginRight: -10 },
 });

@@ -26,6 +26,5 @@ export const queryKeys = {
   inviteCodes: (ownerId, employerId) => ['account', ownerId, 'inviteCodes', employerId],
   schoolEmployers: (ownerId) => ['account', ownerId, 'employers'],
   students: (ownerId, searchText) => ['account', ownerId, 'students', searchText],
-  student: (ownerId, studentId) => ['account', ownerId, 'student', studentId],
   report: (ownerId, fairId) => ['account', ownerId, 'report', fairId],
 };
