@@ -18,9 +18,9 @@ export const ROUTES = {
   notes: 'Notes',
 
   // Given fairId and employerId, the first four continue to that employer's bookTime.
-  signIn: 'SignIn',
-  signUp: 'SignUp',
-  passwordReset: 'PasswordReset',
+  signIn: 'SignIn', // email?
+  signUp: 'SignUp', // email?
+  passwordReset: 'PasswordReset', // email?
   profile: 'Profile',
   profileEditor: 'ProfileEditor',
   resumeAccess: 'ResumeAccess',
