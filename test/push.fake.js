@@ -1,3 +1,1 @@
-export function createFakePushService() {
-  return {};
-}
+export { createFakePushService } from '../dev/push.fake';

@@ -4,6 +4,7 @@ export const queryKeys = {
   fairList: () => ['fairList'],
   schools: () => ['schools'],
   tips: () => ['tips'],
+  pushPermission: () => ['pushPermission'],
   planImage: (floorPlanUrl) => ['planImage', floorPlanUrl],
 
   fair: (fairId) => ['fair', fairId],
@@ -22,6 +23,7 @@ export const queryKeys = {
   waitlist: (ownerId, fairId) => ['account', ownerId, 'bookings', 'waitlist', fairId],
   resumeAccess: (ownerId) => ['account', ownerId, 'bookings', 'resumeAccess'],
   notifications: (ownerId) => ['account', ownerId, 'notifications'],
+  pushToken: (ownerId, permission) => ['account', ownerId, 'pushToken', permission],
   recruiters: (ownerId, employerId) => ['account', ownerId, 'recruiters', employerId],
   inviteCodes: (ownerId, employerId) => ['account', ownerId, 'inviteCodes', employerId],
   schoolEmployers: (ownerId) => ['account', ownerId, 'employers'],
