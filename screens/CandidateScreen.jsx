@@ -1,5 +1,77 @@
-import { ScreenLayout } from '../components/common';
+import { useTranslation } from 'react-i18next';
+import DisabledReason from '../components/Booking/DisabledReason';
+import BookingActions from '../components/Candidate/BookingActions';
+import CandidateCard from '../components/Candidate/CandidateCard';
+import EvaluationSection from '../components/Candidate/EvaluationSection';
+import {
+  Button,
+  ConfirmDialog,
+  EmptyView,
+  ErrorCallout,
+  LoadingSkeleton,
+  QueryBoundary,
+  ScreenLayout,
+  ScrollContent,
+  StaleDataCallout,
+} from '../components/common';
+import useCandidate from '../hooks/useCandidate';
+import useIsOnline from '../hooks/useIsOnline';
+import { isHeld } from '../utils/bookingRules';
 
-export default function CandidateScreen() {
-  return <ScreenLayout />;
+export default function CandidateScreen({ route }) {
+  const { t } = useTranslation('recruiter');
+  const isOnline = useIsOnline();
+  const candidate = useCandidate(route.params);
+  const { fair, booking, fairQuery, bookingsQuery, evaluation } = candidate;
+
+  const footer = booking && (evaluation.isDirty || !isOnline) && (
+    <>
+      {isOnline ? (
+        <ErrorCallout error={evaluation.saveError} />
+      ) : (
+        <DisabledReason text={t('candidate.offline')} />
+      )}
+      {evaluation.isDirty && (
+        <Button
+          label={t('evaluation.save')}
+          disabled={!isOnline || evaluation.isTooLong}
+          isLoading={evaluation.isSaving}
+          onPress={evaluation.requestSave}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout title={t('candidate.title')} subtitle={fair?.name} footer={footer}>
+      <QueryBoundary
+        query={[fairQuery, bookingsQuery]}
+        errorTitle={t('candidate.loadFailed')}
+        skeleton={<LoadingSkeleton blockHeights={[204, 44, 220]} rowCount={0} />}
+      >
+        <ScrollContent onRefresh={bookingsQuery.refetch}>
+          <StaleDataCallout query={bookingsQuery} timezone={fair?.timezone} />
+          {booking ? (
+            <>
+              <CandidateCard fair={fair} booking={booking} />
+              {isHeld(booking) && <BookingActions candidate={candidate} />}
+              {booking.studentId !== null && (
+                <EvaluationSection employerName={booking.employerName} evaluation={evaluation} />
+              )}
+            </>
+          ) : (
+            <EmptyView
+              icon="person-outline"
+              title={t('candidate.missingTitle')}
+              body={t('candidate.missingBody')}
+            />
+          )}
+        </ScrollContent>
+      </QueryBoundary>
+      <ConfirmDialog {...candidate.attendanceDialogProps} />
+      <ConfirmDialog {...candidate.cancellationDialogProps} />
+      <ConfirmDialog {...evaluation.replaceDialogProps} />
+      <ConfirmDialog {...evaluation.discardDialogProps} />
+    </ScreenLayout>
+  );
 }

@@ -1,5 +1,28 @@
-import { ScreenLayout } from '../components/common';
+import { useTranslation } from 'react-i18next';
+import { LoadingSkeleton, QueryBoundary, ScreenLayout } from '../components/common';
+import TeamSchedule from '../components/RecruiterConsole/TeamSchedule';
+import useRecruiterConsole from '../hooks/useRecruiterConsole';
+import { formatBooth, joinDetails } from '../utils/text';
 
-export default function RecruiterConsoleScreen() {
-  return <ScreenLayout />;
+export default function RecruiterConsoleScreen({ route }) {
+  const { t } = useTranslation('recruiter');
+  const recruiterConsole = useRecruiterConsole(route.params.fairId);
+  const { fair, employer, employerName, fairQuery, bookingsQuery } = recruiterConsole;
+  const layoutProps = {
+    title: employerName,
+    subtitle: joinDetails([fair?.name, employer && formatBooth(employer.boothCode)]),
+  };
+
+  if (fair && bookingsQuery.data) {
+    return <TeamSchedule recruiterConsole={recruiterConsole} {...layoutProps} />;
+  }
+  return (
+    <ScreenLayout {...layoutProps}>
+      <QueryBoundary
+        query={[fairQuery, bookingsQuery]}
+        errorTitle={t('console.loadFailed')}
+        skeleton={<LoadingSkeleton blockHeights={[98, 44, 132]} rowCount={4} />}
+      />
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { cancelBooking } from '../services/api/bookings.service';
+import { useFairQuery } from './queries';
+import useAttendance from './useAttendance';
+import useConfirmedMutation from './useConfirmedMutation';
+import { useBookingUpdateOptions, useEmployerBookingsQuery } from './useEmployerBookings';
+import useEvaluation from './useEvaluation';
+
+export default function useCandidate({ fairId, bookingId }) {
+  const { t } = useTranslation('recruiter', { keyPrefix: 'candidate' });
+  const fairQuery = useFairQuery(fairId);
+  const bookingsQuery = useEmployerBookingsQuery(fairId);
+  const booking = bookingsQuery.data?.find(({ id }) => id === bookingId);
+  const cancellation = useConfirmedMutation(
+    cancelBooking,
+    useBookingUpdateOptions(fairId, () => t('cancelled')),
+  );
+
+  return {
+    ...useAttendance(fairId),
+    evaluation: useEvaluation(fairId, booking),
+    fairQuery,
+    bookingsQuery,
+    booking,
+    fair: fairQuery.data,
+    requestCancellation: () => cancellation.requestConfirmation({ bookingId }),
+    cancellationDialogProps: {
+      ...cancellation.dialogProps,
+      title: t('cancelTitle'),
+      body: t('cancelBody', { name: booking?.studentName }),
+      confirmLabel: t('cancel'),
+      cancelLabel: t('keep'),
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { useMemo, useState } from 'react';
+import { getLatestTransitionTime, listBookingItems, listSlotItems } from '../utils/consoleItems';
+import useAccount from './useAccount';
+
+const ITEM_BUILDERS = { bookings: listBookingItems, slots: listSlotItems };
+
+/** Holds the console's `view` ('bookings' or 'slots') and filter, and returns their list items. */
+export default function useConsoleItems({ fair, bookings, slots, now }) {
+  const { recruiterId } = useAccount().user;
+  const [view, setView] = useState('bookings');
+  const [isOnlyMine, setIsOnlyMine] = useState(false);
+
+  const teamAppointments = view === 'bookings' ? bookings : slots;
+  // Formatting hundreds of dates is too slow to repeat on each clock tick.
+  const transitionTime = getLatestTransitionTime(teamAppointments, now);
+  const items = useMemo(() => {
+    const appointments = isOnlyMine
+      ? teamAppointments.filter((appointment) => appointment.recruiterId === recruiterId)
+      : teamAppointments;
+    return ITEM_BUILDERS[view](fair, appointments, transitionTime);
+  }, [fair, isOnlyMine, recruiterId, teamAppointments, transitionTime, view]);
+
+  return {
+    items,
+    view,
+    isOnlyMine,
+    hasNoMatch: items.length === 0 && teamAppointments.length > 0,
+    setView,
+    setIsOnlyMine,
+  };
+}

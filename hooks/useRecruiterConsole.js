@@ -1,0 +1,25 @@
+import { useDirectoryQuery, useFairQuery, useSlotsQuery } from './queries';
+import useAccount from './useAccount';
+import { useEmployerBookingsQuery } from './useEmployerBookings';
+import useFairSubscription from './useFairSubscription';
+
+export default function useRecruiterConsole(fairId) {
+  const { employerId, employerName } = useAccount().user;
+  const fairQuery = useFairQuery(fairId);
+  const directoryQuery = useDirectoryQuery(fairId);
+  const bookingsQuery = useEmployerBookingsQuery(fairId);
+  const slotsQuery = useSlotsQuery(fairId, employerId);
+  useFairSubscription(fairId);
+
+  const queries = [fairQuery, directoryQuery, bookingsQuery, slotsQuery];
+
+  return {
+    fairQuery,
+    bookingsQuery,
+    slotsQuery,
+    employerName,
+    fair: fairQuery.data,
+    employer: directoryQuery.data?.find(({ id }) => id === employerId),
+    refreshQueries: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+}

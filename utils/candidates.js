@@ -1,0 +1,27 @@
+import i18n from '../localization/i18n';
+import { countOpenSpots, isSlotOpen } from './bookingRules';
+
+export function getStudentName(booking) {
+  return booking.studentName ?? i18n.t('recruiter:deletedStudent');
+}
+
+/** Returns `{ id, fileName }`, or null when the booking shares no résumé. */
+export function getSharedResume({ resumeId, resumeFileName }) {
+  return resumeId ? { id: resumeId, fileName: resumeFileName } : null;
+}
+
+export function countSharedResumes(bookings) {
+  return new Set(bookings.flatMap(({ resumeId }) => resumeId ?? [])).size;
+}
+
+/** Counts only the spots that a student can still book at `now`. */
+export function countBookableSpots(slots, now) {
+  return slots
+    .filter((slot) => isSlotOpen(slot, now))
+    .reduce((spotCount, slot) => spotCount + countOpenSpots(slot), 0);
+}
+
+/** The server trims the text, so surrounding whitespace is no difference. */
+export function isSameEvaluation(first, second) {
+  return first.rating === second.rating && first.text.trim() === second.text.trim();
+}
