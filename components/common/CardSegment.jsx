@@ -5,10 +5,17 @@ import useSurfaceStyle from '../../hooks/useSurfaceStyle';
 
 /** One row of a VirtualList. Consecutive segments look like a single RowGroup. */
 export default function CardSegment({ isFirst, isLast, children }) {
-  const surfaceStyle = useSurfaceStyle();
+  const { backgroundColor, borderColor } = useSurfaceStyle();
 
   return (
-    <View style={[surfaceStyle, styles.segment, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[
+        styles.segment,
+        { backgroundColor, borderColor },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
+    >
       {children}
       {!isLast && <Divider bold />}
     </View>
@@ -16,7 +23,7 @@ export default function CardSegment({ isFirst, isLast, children }) {
 }
 
 const styles = StyleSheet.create({
-  segment: { paddingHorizontal: CARD_PADDING, borderTopWidth: 0, borderBottomWidth: 0 },
+  segment: { paddingHorizontal: CARD_PADDING, borderLeftWidth: 1, borderRightWidth: 1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   last: {
     borderBottomWidth: 1,
