@@ -15,7 +15,8 @@ import useServices from './useServices';
 
 /** Returns `{ id, name }` from the student's own records, which outlive a directory item. */
 function useRecordedEmployer(employerId) {
-  // Tombstones count too, so that removing the star keeps the name on screen.
+  // Tombstones and cancelled bookings count: the star can be removed here, and a withdrawal
+  // cancels the employer's bookings.
   const favoritesByKey = useSelector(favoritesSlice.selectRecordsByKey);
   const notes = useSelector(notesSlice.selectLiveRecords);
   const { data: bookings = [] } = useStudentBookingsQuery();

@@ -20,8 +20,7 @@ function createValueCounter(employers, group) {
   let wildcardCount = 0;
   for (const employer of employers) {
     if (matchesEveryValue(employer, group)) wildcardCount += 1;
-    for (const value of getGroupValues(employer, group)) {
-      const key = getValueKey(value);
+    for (const key of new Set(getGroupValues(employer, group).map(getValueKey))) {
       countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
     }
   }

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../constants/theme';
-import useNow from '../../hooks/useNow';
 import useQueryFreshness from '../../hooks/useQueryFreshness';
-import { formatTimestamp } from '../../utils/fairTime';
+import useUpdatedTime from '../../hooks/useUpdatedTime';
 import { StaleDataCallout, Text, WrapRow } from '../common';
 import BookingBanner from '../Fair/BookingBanner';
 
 export default function EmployerListHeader({ fair, directoryQuery, visibleCount }) {
   const { t } = useTranslation('employers');
-  const now = useNow();
   const isFresh = useQueryFreshness(directoryQuery) === 'fresh';
   const totalCount = directoryQuery.data.length;
-  const updateTime = formatTimestamp(directoryQuery.dataUpdatedAt, fair.timezone, now);
+  const updatedTime = useUpdatedTime(directoryQuery, fair.timezone);
 
   return (
     <View style={styles.header}>
@@ -29,7 +27,7 @@ export default function EmployerListHeader({ fair, directoryQuery, visibleCount 
         </Text>
         {isFresh && (
           <Text variant="bodySmall" color="onSurfaceMuted">
-            {t('common:updatedAt', { time: updateTime })}
+            {t('common:updatedAt', { time: updatedTime })}
           </Text>
         )}
       </WrapRow>
