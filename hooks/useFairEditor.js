@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../constants/routes';
+import { getDeviceTimezone } from '../localization/deviceTimezone';
+import { showToast } from '../services/toast';
+import { getChangedFields } from '../utils/changedFields';
+import {
+  convertToFairFields,
+  convertToFairValues,
+  fairSchema,
+  getNewFairValues,
+  getShiftedEndDate,
+} from '../utils/fairForm';
+import { buildTimezoneOptions } from '../utils/timezoneOptions';
+import useDiscardGuard from './useDiscardGuard';
+import useFairSave from './useFairSave';
+import useForm from './useForm';
+import useServices from './useServices';
+
+/** Edits `fair`, or creates one if it is undefined. */
+export default function useFairEditor(fair) {
+  const navigation = useNavigation();
+  const { t } = useTranslation('counselor');
+  const { serverClock } = useServices();
+  const saveMutation = useFairSave(fair?.id, { showsErrorInline: true });
+  const [initialValues] = useState(() =>
+    fair ? convertToFairValues(fair) : getNewFairValues(getDeviceTimezone(), serverClock.getTime()),
+  );
+  const [timezoneOptions] = useState(() =>
+    buildTimezoneOptions([initialValues.timezone, getDeviceTimezone()]),
+  );
+
+  const form = useForm({
+    initialValues,
+    validationSchema: fairSchema,
+    onSubmit: (values) => (fair ? updateFair : createFair)(convertToFairFields(values)),
+  });
+  const { allowLeaving, discardDialogProps } = useDiscardGuard(form.isDirty);
+
+  async function createFair(fields) {
+    const { id: fairId } = await saveMutation.mutateAsync(fields);
+    allowLeaving();
+    navigation.replace(ROUTES.counselorConsole, { fairId });
+    showToast({ title: t('editor.created') });
+  }
+
+  async function updateFair(fields) {
+    await saveMutation.mutateAsync(getChangedFields(convertToFairFields(initialValues), fields));
+    allowLeaving();
+    navigation.goBack();
+    showToast({ title: t('editor.saved') });
+  }
+
+  return {
+    form,
+    timezoneOptions,
+    discardDialogProps,
+
+    changeStartDate(startDate) {
+      form.setValues({
+        ...form.values,
+        startDate,
+        endDate: getShiftedEndDate(form.values, startDate),
+      });
+    },
+
+    leaveDeletedFair() {
+      allowLeaving();
+      navigation.popTo(ROUTES.home);
+    },
+  };
+}
