@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 // Longer than the search debounce and the transitions.
 const INTERACTION_TIME_MS = 400;
@@ -29,5 +30,18 @@ export async function pressDialogButton(name) {
 
 export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(INTERACTION_TIME_MS);
+}
+
+/** Sets the date or time field `label` to `value`, such as "2027-02-09" or "14:30". */
+export async function pickDateTime(label, value) {
+  await pressButton(new RegExp(`^${label}:`));
+  await enterText(/^Pick a/, value);
+  await pressButton('Done');
+}
+
+/** Pulls the list of the topmost screen. */
+export async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
   await advanceTime(INTERACTION_TIME_MS);
 }
