@@ -1,4 +1,5 @@
 import useLiveUpdates from '../hooks/useLiveUpdates';
+import usePushToasts from '../hooks/usePushToasts';
 import useRecordSync from '../hooks/useRecordSync';
 import useReminders from '../hooks/useReminders';
 import useSessionMonitor from '../hooks/useSessionMonitor';
@@ -11,5 +12,6 @@ export default function BackgroundTasks() {
   useRecordSync();
   useLiveUpdates();
   useReminders();
+  usePushToasts();
   return null;
 }

@@ -18,6 +18,7 @@ export const MAX_BOOTH_CODE_LENGTH = 60;
 export const MAX_DESCRIPTION_LENGTH = 10_000;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_SYNC_RECORDS = 200;
+export const MAX_READ_NOTIFICATION_IDS = 500;
 
 export const MAX_RESUME_BYTES = 5 * MEBIBYTE;
 export const MAX_IMAGE_BYTES = 15 * MEBIBYTE;

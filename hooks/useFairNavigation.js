@@ -9,14 +9,17 @@ export function getBookingEntryRoute(user) {
   return user.resume ? ROUTES.bookTime : ROUTES.profile;
 }
 
+export function openFairTab(navigation, fairId, screen, params) {
+  // `pop` returns to the fair's tabs if they are in the stack, and opens them otherwise.
+  navigation.navigate(ROUTES.fairHome, { fairId, screen, params }, { pop: true });
+}
+
 export default function useFairNavigation(fairId) {
   const navigation = useNavigation();
   const { user } = useAccount();
 
   return useMemo(() => {
-    // `pop` returns to the fair's tabs if they are in the stack, and opens them otherwise.
-    const openTab = (screen, params) =>
-      navigation.navigate(ROUTES.fairHome, { fairId, screen, params }, { pop: true });
+    const openTab = (screen, params) => openFairTab(navigation, fairId, screen, params);
 
     return {
       openTab,

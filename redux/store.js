@@ -4,12 +4,20 @@ import accountSlice from './slices/account';
 import clockSlice from './slices/clock';
 import favoritesSlice from './slices/favorites';
 import notesSlice from './slices/notes';
+import notificationsSlice from './slices/notifications';
 import preferencesSlice from './slices/preferences';
 
 // A change to the shape of any slice needs a new version and a tested redux-persist migration.
 const PERSISTED_STATE_VERSION = 1;
 
-const SLICES = [accountSlice, clockSlice, favoritesSlice, notesSlice, preferencesSlice];
+const SLICES = [
+  accountSlice,
+  clockSlice,
+  favoritesSlice,
+  notesSlice,
+  notificationsSlice,
+  preferencesSlice,
+];
 
 function createPersistedReducer(slice, storage) {
   return persistReducer(

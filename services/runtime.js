@@ -4,6 +4,7 @@ import { createStore } from '../redux/store';
 import { createHttpClient } from './api/httpClient';
 import { createQueryClient } from './api/queryClient';
 import { createSession } from './api/session';
+import { createLiveUpdates } from './live/liveUpdates';
 import { createQueryPersistence } from './offline/queryPersistence';
 import { createRecordSync } from './offline/recordSync';
 import { createServerClock } from './offline/serverClock';
@@ -27,7 +28,13 @@ export async function createRuntime(deviceServices) {
   const persistor = await rehydrateStore(store);
   await Promise.all([restoreSession(store, session), queryPersistence.startPersisting()]);
 
-  return { ...services, persistor, stateStorage, recordSync: createRecordSync(services) };
+  return {
+    ...services,
+    persistor,
+    stateStorage,
+    recordSync: createRecordSync(services),
+    liveUpdates: createLiveUpdates(services),
+  };
 }
 
 function rehydrateStore(store) {

@@ -1,6 +1,7 @@
 // `instant` is a Date, an ISO 8601 string or epoch milliseconds. `timezone` is an IANA name;
 // omit it only for a time that belongs to no fair, which is then shown in the phone's zone.
 
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { USES_24_HOUR_CLOCK } from '../localization/clockStyle';
@@ -48,6 +49,12 @@ export function formatIsoDate(instant, timezone) {
 
 export function isSameLocalDay(first, second, timezone) {
   return formatIsoDate(first, timezone) === formatIsoDate(second, timezone);
+}
+
+/** Counts calendar days: 0 on the day of `now`, and 1 on the day before. */
+export function countElapsedDays(instant, timezone, now) {
+  const getMidnightTime = (time) => Date.parse(formatIsoDate(time, timezone));
+  return (getMidnightTime(now) - getMidnightTime(instant)) / millisecondsInDay;
 }
 
 export function isMultiDayFair(fair) {

@@ -20,6 +20,7 @@ export { default as IconTile } from './IconTile';
 export { default as InitialsAvatar } from './InitialsAvatar';
 export { default as ListRow } from './ListRow';
 export { default as LoadingSkeleton } from './LoadingSkeleton';
+export { default as NextPageStatus } from './NextPageStatus';
 export { default as NoMatchView } from './NoMatchView';
 export { default as PasswordField } from './PasswordField';
 export { default as ProgressMeter } from './ProgressMeter';

@@ -5,9 +5,9 @@ import files from './files';
 import haptics from './haptics';
 import { createNetworkService } from './network';
 import planImages from './planImages';
-import push from './push';
+import { createPushService } from './push';
 import system from './system';
-import tokenStorage from './tokenStorage';
+import { createTokenStorage } from './tokenStorage';
 
 /** Returns everything that the app needs from the phone. */
 export function createDeviceServices(apiUrl) {
@@ -19,14 +19,14 @@ export function createDeviceServices(apiUrl) {
     httpAdapter: 'xhr',
     createSocket: (url) => new WebSocket(url),
     network: createNetworkService(apiUrl),
+    push: createPushService(),
     storage: AsyncStorage,
+    tokenStorage: createTokenStorage('bearerToken'),
     appState,
     DateTimePicker,
     files,
     haptics,
     planImages,
-    push,
     system,
-    tokenStorage,
   };
 }

@@ -29,6 +29,7 @@ export default class FakeDatabase {
   tips = [];
   notifications = [];
   announcements = [];
+  pushTokensByUserId = new Map();
   /** The server's time minus the phone's. */
   clockOffsetMs = 0;
 
