@@ -12,6 +12,8 @@ export function createQueryClient() {
         // An offline request fails and offers a retry instead of pausing behind a skeleton.
         networkMode: 'always',
         refetchOnReconnect: 'always',
+        // After the phone's clock is set back, data that is dated in the future would count as fresh.
+        refetchOnWindowFocus: ({ state }) => (state.dataUpdatedAt > Date.now() ? 'always' : true),
         retry: (failureCount, error) =>
           failureCount < 1 && error.isNetworkError && onlineManager.isOnline(),
       },
