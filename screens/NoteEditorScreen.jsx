@@ -1,7 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import useNoteEditor from '../hooks/useNoteEditor';
-import { formatEmployerLocation } from '../utils/notes';
-import { joinDetails } from '../utils/text';
 import {
   Button,
   ConfirmDialog,
@@ -11,9 +8,12 @@ import {
   ScreenLayout,
   ScrollContent,
 } from '../components/common';
+import NoteTextField from '../components/NoteEditor/NoteTextField';
 import FollowUpIcon from '../components/Notes/FollowUpIcon';
 import SaveFailureCallout from '../components/Notes/SaveFailureCallout';
-import NoteTextField from '../components/NoteEditor/NoteTextField';
+import useNoteEditor from '../hooks/useNoteEditor';
+import { formatEmployerLocation } from '../utils/notes';
+import { joinDetails } from '../utils/text';
 
 export default function NoteEditorScreen({ route }) {
   const { t } = useTranslation('notes');
