@@ -23,6 +23,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/password-reset/confirm:
     post:
       operationId: authPasswordResetConfirmCreate
@@ -39,6 +45,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -67,6 +79,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/signout:
     post:
       operationId: authSignoutCreate
@@ -79,6 +97,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -103,6 +127,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -153,6 +183,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: bookingsCreate
       description: Book a slot. A slot that the student already holds answers 200
@@ -182,6 +218,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -219,6 +261,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /bookings/{bookingId}/cancel:
     post:
       operationId: bookingsCancelCreate
@@ -242,6 +290,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -275,6 +329,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -320,6 +380,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /employers:
     get:
       operationId: employersList
@@ -338,6 +404,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -375,6 +447,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /employers/import-template.csv:
     get:
       operationId: employersImportTemplate.csvRetrieve
@@ -392,6 +470,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -431,6 +515,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: fairsCreate
       tags:
@@ -456,6 +546,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /fairs/{fairId}:
     get:
       operationId: fairsRetrieve
@@ -477,6 +573,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -512,6 +614,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: fairsDestroy
       parameters:
@@ -530,6 +638,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -557,6 +671,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -593,6 +713,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /fairs/{fairId}/bookings.csv:
     get:
       operationId: exportBookings
@@ -618,6 +744,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -659,6 +791,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /fairs/{fairId}/calendar.ics:
     get:
       operationId: fairsCalendarRetrieve
@@ -682,6 +820,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -727,6 +871,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: fairsEmployersCreate
       parameters:
@@ -754,6 +904,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -796,6 +952,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: fairsEmployersDestroy
       parameters:
@@ -820,6 +982,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -853,6 +1021,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: fairsEmployersWaitlistDestroy
       parameters:
@@ -877,6 +1051,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -916,6 +1096,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /fairs/{fairId}/floor-plan:
     put:
       operationId: fairsFloorPlanUpdate
@@ -949,6 +1135,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /fairs/{fairId}/presence:
     put:
       operationId: fairsPresenceUpdate
@@ -972,6 +1164,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: fairsPresenceDestroy
       description: A recruiter who has slots at the fair stays in its directory.
@@ -991,6 +1189,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1022,6 +1226,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /fairs/{fairId}/resumes.zip:
     get:
       operationId: exportResumes
@@ -1048,6 +1258,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1086,6 +1302,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: fairsSlotsCreate
       parameters:
@@ -1120,6 +1342,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /fairs/{fairId}/waitlist:
     get:
       operationId: fairsWaitlistList
@@ -1146,6 +1374,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1179,6 +1413,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: healthRetrieve
@@ -1189,6 +1429,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1215,6 +1461,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1247,6 +1499,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: inviteCodesCreate
       tags:
@@ -1267,6 +1525,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1293,6 +1557,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: meRetrieve
@@ -1309,6 +1579,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1337,6 +1613,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: meDestroy
       tags:
@@ -1348,6 +1630,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1379,6 +1667,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/notifications/read:
     post:
       operationId: meNotificationsReadCreate
@@ -1396,6 +1690,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1418,6 +1718,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1448,6 +1754,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: meResumeDestroy
       tags:
@@ -1459,6 +1771,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1479,6 +1797,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1512,6 +1836,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /recruiters:
     get:
       operationId: recruitersList
@@ -1540,6 +1870,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /recruiters/{recruiterId}:
     delete:
       operationId: recruitersDestroy
@@ -1560,6 +1896,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1592,6 +1934,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /schools:
     get:
       operationId: schoolsList
@@ -1608,6 +1956,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1633,6 +1987,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:
@@ -1672,6 +2032,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /tips:
     get:
       operationId: tipsList
@@ -1688,6 +2054,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: The database or the file storage is unavailable.
           content:
             application/json:
               schema:

@@ -5,6 +5,11 @@ from typing import Any
 from drf_spectacular.openapi import AutoSchema
 from rest_framework import serializers
 
+ERROR_DESCRIPTIONS = {
+    "4XX": "The request was refused.",
+    "503": "The database or the file storage is unavailable.",
+}
+
 
 class FieldErrorSerializer(serializers.Serializer[Any]):
     code = serializers.CharField()
@@ -19,14 +24,15 @@ class ErrorSerializer(FieldErrorSerializer):
 
 
 class ErrorAwareSchema(AutoSchema):
-    """Adds the error body to every operation as its 4XX response."""
+    """Adds the error body to every operation."""
 
     def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
         operation = super().get_operation(*args, **kwargs)
         if operation is not None:
             error_component = self.resolve_serializer(ErrorSerializer, "response")
-            operation["responses"]["4XX"] = {
-                "description": "The request was refused.",
-                "content": {"application/json": {"schema": error_component.ref}},
-            }
+            for status, description in ERROR_DESCRIPTIONS.items():
+                operation["responses"][status] = {
+                    "description": description,
+                    "content": {"application/json": {"schema": error_component.ref}},
+                }
         return operation

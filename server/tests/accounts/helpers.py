@@ -47,10 +47,6 @@ def download_resume(client, resume_id):
     return client.get(f"/resumes/{resume_id}/file")
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_field_error_codes(response):
     return {name: errors[0]["code"] for name, errors in response.json()["fields"].items()}
 

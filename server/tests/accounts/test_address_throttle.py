@@ -6,8 +6,9 @@ from django.utils import timezone
 from rest_framework.test import APIClient
 
 from fairday.api.throttles import ClientAddressThrottle
-from tests.accounts.helpers import get_error, sign_in
+from tests.accounts.helpers import sign_in
 from tests.factories import PASSWORD
+from tests.responses import get_outcome
 
 
 @pytest.fixture(autouse=True)
@@ -33,7 +34,7 @@ def test_2000_simultaneous_requests_do_not_throttle_their_address(rf, student, t
 
 @pytest.mark.parametrize("path", ["signup", "signin", "password-reset", "password-reset/confirm"])
 def test_address_is_throttled_at_its_limit(guest_client, exhausted_address, path):
-    assert get_error(guest_client.post(f"/auth/{path}")) == (429, "throttled")
+    assert get_outcome(guest_client.post(f"/auth/{path}")) == (429, "throttled")
 
 
 def test_throttled_address_does_not_affect_another_address(student, exhausted_address):

@@ -10,13 +10,13 @@ from fairday.services.sign_in import FAILED_SIGN_IN_LIMIT
 from tests.accounts.helpers import (
     NEW_PASSWORD,
     confirm_reset,
-    get_error,
     get_field_error_codes,
     obtain_reset_code,
     request_reset,
     sign_in,
 )
 from tests.clients import create_client
+from tests.responses import get_outcome
 
 UNKNOWN_EMAIL = "nobody@example.com"
 INVALID_CODE_ERROR = (400, "invalid_reset_code")
@@ -33,7 +33,7 @@ def confirm_wrong_code(email):
 
 def exhaust_code_attempts(email):
     for _ in range(CODE_ATTEMPT_LIMIT.max_attempts):
-        assert get_error(confirm_wrong_code(email)) == INVALID_CODE_ERROR
+        assert get_outcome(confirm_wrong_code(email)) == INVALID_CODE_ERROR
 
 
 def trace_reset_flow(email):
@@ -74,31 +74,31 @@ def test_code_is_accepted_with_spaces(student, code):
 def test_code_works_once(student, code):
     confirm_reset(student.email, code)
 
-    assert get_error(confirm_reset(student.email, code)) == INVALID_CODE_ERROR
+    assert get_outcome(confirm_reset(student.email, code)) == INVALID_CODE_ERROR
 
 
 def test_code_expires(student, code, time_machine):
     time_machine.move_to(timezone.now() + CODE_LIFETIME)
 
-    assert get_error(confirm_reset(student.email, code)) == INVALID_CODE_ERROR
+    assert get_outcome(confirm_reset(student.email, code)) == INVALID_CODE_ERROR
 
 
 def test_code_does_not_reset_another_account(counselor, code):
     request_reset(counselor.email)
 
-    assert get_error(confirm_reset(counselor.email, code)) == INVALID_CODE_ERROR
+    assert get_outcome(confirm_reset(counselor.email, code)) == INVALID_CODE_ERROR
 
 
 def test_new_code_replaces_the_previous_one(student, code):
     request_reset(student.email)
 
-    assert get_error(confirm_reset(student.email, code)) == INVALID_CODE_ERROR
+    assert get_outcome(confirm_reset(student.email, code)) == INVALID_CODE_ERROR
 
 
 def test_right_code_is_refused_after_too_many_wrong_ones(student, code):
     exhaust_code_attempts(student.email)
 
-    assert get_error(confirm_reset(student.email, code)) == (429, "too_many_attempts")
+    assert get_outcome(confirm_reset(student.email, code)) == (429, "too_many_attempts")
 
 
 def test_new_code_has_its_own_attempts(student, code):
@@ -126,7 +126,7 @@ def test_reset_ends_the_sign_in_throttle(student, code):
 def test_mail_to_one_address_is_limited(student):
     responses = [request_reset(student.email) for _ in range(CODE_REQUEST_LIMIT.max_attempts + 1)]
 
-    assert get_error(responses[-1]) == (429, "too_many_attempts")
+    assert get_outcome(responses[-1]) == (429, "too_many_attempts")
     assert OutboxMessage.objects.count() == CODE_REQUEST_LIMIT.max_attempts
 
 

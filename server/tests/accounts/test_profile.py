@@ -1,7 +1,8 @@
 import pytest
 
-from tests.accounts.helpers import get_error, get_field_error_codes
+from tests.accounts.helpers import get_field_error_codes
 from tests.factories import SchoolFactory
+from tests.responses import get_outcome
 
 
 def get_directory_recruiters(client, fair):
@@ -43,12 +44,12 @@ def test_role_email_and_employer_cannot_change(student_client, employer):
 def test_counselor_cannot_move_to_another_school(counselor_client, school):
     response = counselor_client.patch("/me", {"schoolId": SchoolFactory().id})
 
-    assert get_error(response) == (403, "field_not_editable")
+    assert get_outcome(response) == (403, "field_not_editable")
     assert counselor_client.get("/me").json()["schoolId"] == str(school.id)
 
 
 def test_student_has_no_title(student_client):
-    assert get_error(student_client.patch("/me", {"title": "CEO"})) == (403, "field_not_editable")
+    assert get_outcome(student_client.patch("/me", {"title": "CEO"})) == (403, "field_not_editable")
 
 
 @pytest.mark.parametrize(

@@ -2,8 +2,9 @@ from django.utils import timezone
 
 from fairday.models.accounts import User
 from fairday.services.sign_in import FAILED_SIGN_IN_LIMIT, start_session
-from tests.accounts.helpers import get_error, get_profile, sign_in
+from tests.accounts.helpers import get_profile, sign_in
 from tests.factories import PASSWORD
+from tests.responses import get_outcome
 
 
 def exhaust_sign_in_attempts(email):
@@ -24,7 +25,7 @@ def test_email_is_trimmed_and_compared_in_any_letter_case(student):
 
 
 def test_wrong_password_is_refused(student):
-    assert get_error(sign_in(student.email, "wrong-password")) == (401, "invalid_credentials")
+    assert get_outcome(sign_in(student.email, "wrong-password")) == (401, "invalid_credentials")
 
 
 def test_unknown_email_gets_the_same_response_as_a_wrong_password(student):
@@ -42,13 +43,13 @@ def test_sign_in_ignores_an_expired_token_in_the_header(guest_client, student):
 def test_exhausted_email_is_throttled_even_with_the_right_password(student):
     exhaust_sign_in_attempts(student.email)
 
-    assert get_error(sign_in(student.email.upper())) == (429, "too_many_attempts")
+    assert get_outcome(sign_in(student.email.upper())) == (429, "too_many_attempts")
 
 
 def test_unknown_email_is_throttled_too(db):
     exhaust_sign_in_attempts("nobody@example.com")
 
-    assert get_error(sign_in("nobody@example.com")) == (429, "too_many_attempts")
+    assert get_outcome(sign_in("nobody@example.com")) == (429, "too_many_attempts")
 
 
 def test_throttle_does_not_affect_another_email(student, counselor):

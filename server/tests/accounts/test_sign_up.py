@@ -5,8 +5,9 @@ import pytest
 
 from fairday.models.accounts import User
 from fairday.services.invite_codes import create_invite_code
-from tests.accounts.helpers import get_error, get_field_error_codes, get_profile, sign_in, sign_up
+from tests.accounts.helpers import get_field_error_codes, get_profile, sign_in, sign_up
 from tests.factories import PASSWORD, SchoolFactory
+from tests.responses import get_outcome
 
 
 def test_student_sign_up_returns_the_user(school):
@@ -80,7 +81,7 @@ def test_email_is_stored_trimmed_and_in_lower_case(school):
 def test_email_of_an_existing_account_is_refused_in_any_letter_case(student):
     response = sign_up(role="student", schoolId=student.school_id, email=student.email.upper())
 
-    assert get_error(response) == (409, "email_taken")
+    assert get_outcome(response) == (409, "email_taken")
 
 
 def test_password_keeps_its_surrounding_spaces(school):

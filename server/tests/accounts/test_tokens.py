@@ -9,8 +9,8 @@ from fairday.services.credential_cleanup import delete_expired_credentials
 from fairday.services.invite_codes import create_invite_code
 from fairday.services.password_reset import request_password_reset
 from fairday.services.tokens import issue_token
-from tests.accounts.helpers import get_error
 from tests.clients import create_client
+from tests.responses import get_outcome
 
 
 def put_push_token(client, push_token):
@@ -38,7 +38,7 @@ def test_token_is_not_stored_in_plain_text(student):
 def test_token_expires_30_days_after_its_last_use(student_client, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=30))
 
-    assert get_error(student_client.get("/me")) == (401, "invalid_token")
+    assert get_outcome(student_client.get("/me")) == (401, "invalid_token")
 
 
 def test_each_use_extends_the_token(student_client, time_machine):
@@ -100,7 +100,7 @@ def test_push_token_moves_to_the_latest_account_on_a_phone(
 
 @pytest.mark.parametrize("push_token", ["", "x" * 256, "a\x00", {}])
 def test_invalid_push_token_is_refused(student_client, push_token):
-    assert get_error(put_push_token(student_client, push_token)) == (400, "invalid_input")
+    assert get_outcome(put_push_token(student_client, push_token)) == (400, "invalid_input")
 
 
 def test_cleanup_keeps_unexpired_credentials(one_credential_of_each_kind):

@@ -59,11 +59,6 @@ def post_slots(client, fair, offset_minutes=0, **values):
     return client.post(f"/fairs/{fair.id}/slots", body)
 
 
-def get_outcome(response):
-    """Return the status code and the error code, which is None for a success."""
-    return response.status_code, response.json()["code"] if response.status_code >= 400 else None
-
-
 def get_booked_count(slot):
     return Slot.objects.get(id=slot.id).booked_count
 

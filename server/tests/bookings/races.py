@@ -5,9 +5,9 @@ from functools import partial
 
 from django.db import connection
 
-from tests.bookings.helpers import get_outcome
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
+from tests.responses import get_outcome
 
 QUERY_DELAY_SECONDS = 0.01
 

@@ -3,7 +3,6 @@ from datetime import timedelta
 import pytest
 
 from tests.bookings.helpers import (
-    get_outcome,
     get_state,
     post_attendance,
     post_cancellation,
@@ -12,6 +11,7 @@ from tests.bookings.helpers import (
 )
 from tests.clients import create_client
 from tests.factories import RecruiterFactory
+from tests.responses import get_outcome
 
 
 @pytest.mark.parametrize("state", ["attended", "noShow"])

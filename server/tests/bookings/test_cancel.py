@@ -2,15 +2,10 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from tests.bookings.helpers import (
-    get_booked_count,
-    get_outcome,
-    get_state,
-    post_cancellation,
-    update_record,
-)
+from tests.bookings.helpers import get_booked_count, get_state, post_cancellation, update_record
 from tests.clients import create_client
 from tests.factories import BookingFactory, RecruiterFactory, StudentFactory
+from tests.responses import get_outcome
 
 
 def test_acceptance_check_11_cancelling_frees_the_slot(student_client, booking):

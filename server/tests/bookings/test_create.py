@@ -9,7 +9,6 @@ from fairday.models.bookings import Booking
 from tests.bookings.helpers import (
     create_later_bookings,
     get_booked_count,
-    get_outcome,
     get_state,
     post_booking,
     post_cancellation,
@@ -17,6 +16,7 @@ from tests.bookings.helpers import (
 )
 from tests.clients import create_client
 from tests.factories import StudentFactory
+from tests.responses import get_outcome
 
 
 def test_booking_answers_with_its_details(

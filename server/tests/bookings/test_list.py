@@ -9,11 +9,11 @@ from tests.bookings.helpers import (
     create_later_bookings,
     create_other_employer_slot,
     create_slot,
-    get_outcome,
     post_reschedule,
     update_record,
 )
 from tests.factories import BookingFactory, FairEmployerFactory, FairFactory
+from tests.responses import get_outcome
 
 
 def get_results(client, **query):

@@ -5,7 +5,6 @@ from tests.bookings.helpers import (
     create_other_employer_slot,
     create_slot,
     get_booked_count,
-    get_outcome,
     get_state,
     post_cancellation,
     post_reschedule,
@@ -13,6 +12,7 @@ from tests.bookings.helpers import (
 )
 from tests.clients import create_client
 from tests.factories import BookingFactory, StudentFactory
+from tests.responses import get_outcome
 
 
 def test_reschedule_replaces_the_booking(student_client, booking, later_slot):

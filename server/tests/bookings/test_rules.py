@@ -6,7 +6,6 @@ from tests.bookings.helpers import (
     create_later_bookings,
     create_other_employer_slot,
     create_slot,
-    get_outcome,
     post_booking,
     update_record,
 )
@@ -19,6 +18,7 @@ from tests.factories import (
     StudentFactory,
     UserFactory,
 )
+from tests.responses import get_outcome
 
 
 @pytest.mark.parametrize("fixture_name", ["fair", "fair_employer"])

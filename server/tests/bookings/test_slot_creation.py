@@ -5,8 +5,9 @@ import pytest
 from django.utils import timezone
 
 from fairday.models.bookings import Slot
-from tests.bookings.helpers import create_waiting_student, get_outcome, post_slots, update_record
+from tests.bookings.helpers import create_waiting_student, post_slots, update_record
 from tests.factories import FairEmployerFactory, FairFactory, RecruiterFactory
+from tests.responses import get_outcome
 
 
 def get_offsets_in_minutes(response, fair):

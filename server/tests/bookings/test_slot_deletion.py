@@ -4,11 +4,11 @@ from tests.bookings.helpers import (
     create_slot,
     get_booked_count,
     get_notified_user_ids,
-    get_outcome,
     get_state,
     update_record,
 )
 from tests.factories import BookingFactory
+from tests.responses import get_outcome
 
 
 def test_deleting_a_slot_cancels_its_booking(recruiter_client, slot, booking):

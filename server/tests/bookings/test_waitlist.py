@@ -10,7 +10,6 @@ from tests.bookings.helpers import (
     create_other_employer_slot,
     create_waiting_student,
     get_notified_user_ids,
-    get_outcome,
     get_state,
     post_booking,
     post_cancellation,
@@ -20,6 +19,7 @@ from tests.bookings.helpers import (
 )
 from tests.clients import create_client
 from tests.factories import BookingFactory, FairEmployerFactory, UserFactory
+from tests.responses import get_outcome
 
 
 @pytest.fixture

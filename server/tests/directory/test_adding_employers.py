@@ -4,7 +4,8 @@ import pytest
 
 from fairday.models.employers import Employer
 from tests.factories import EmployerFactory
-from tests.fairs.helpers import get_invalid_field_names, get_names, get_refusal
+from tests.fairs.helpers import get_invalid_field_names, get_names
+from tests.responses import get_outcome
 
 FULL_ENTRY = {
     "name": "Lumière Capital",
@@ -104,7 +105,7 @@ def test_invalid_field_is_refused(counselor_client, directory_path, field_name, 
 def test_refused_rectangle_creates_no_employer(counselor_client, directory_path):
     response = counselor_client.post(directory_path, {"name": "Acme", "x": 1})
 
-    assert get_refusal(response) == (400, "booth_incomplete")
+    assert get_outcome(response) == (400, "booth_incomplete")
     assert not Employer.objects.exists()
 
 
@@ -119,7 +120,7 @@ def test_employer_of_the_school_is_reused_by_id(counselor_client, school, direct
 def test_employer_of_another_school_cannot_be_reused(counselor_client, directory_path):
     response = counselor_client.post(directory_path, {"employerId": EmployerFactory().id})
 
-    assert get_refusal(response) == (404, "not_found")
+    assert get_outcome(response) == (404, "not_found")
 
 
 def test_other_spelling_of_a_name_reuses_the_employer(counselor_client, school, directory_path):
@@ -151,7 +152,7 @@ def test_name_used_by_another_school_creates_an_employer(counselor_client, direc
 def test_listed_employer_is_refused_and_unchanged(counselor_client, directory_path, employer):
     response = counselor_client.post(directory_path, {"name": employer.name, "description": "New"})
 
-    assert get_refusal(response) == (409, "employer_already_listed")
+    assert get_outcome(response) == (409, "employer_already_listed")
     assert Employer.objects.get().description == ""
 
 

@@ -2,8 +2,8 @@ import pytest
 
 from fairday.models.fairs import FairEmployer
 from tests.factories import FairEmployerFactory, FairFactory, FavoriteFactory
-from tests.fairs.helpers import get_refusal
 from tests.queries import count_queries
+from tests.responses import get_outcome
 
 RECTANGLE = {"x": 10, "y": 20, "w": 30, "h": 40}
 
@@ -46,12 +46,12 @@ def test_null_rectangle_unplaces_the_booth(put_booth):
 
 
 def test_partly_null_rectangle_is_refused(put_booth):
-    assert get_refusal(put_booth({"w": None})) == (400, "booth_incomplete")
+    assert get_outcome(put_booth({"w": None})) == (400, "booth_incomplete")
 
 
 @pytest.mark.parametrize("values", [{"x": 971}, {"y": 461}, {"w": 991}, {"h": 481}])
 def test_rectangle_outside_the_plan_is_refused(put_booth, values):
-    assert get_refusal(put_booth(values)) == (400, "booth_outside_plan")
+    assert get_outcome(put_booth(values)) == (400, "booth_outside_plan")
 
 
 def test_rectangle_may_end_at_the_edge_despite_rounding(put_booth):
@@ -61,7 +61,7 @@ def test_rectangle_may_end_at_the_edge_despite_rounding(put_booth):
 def test_edit_of_an_entry_checks_the_plan_too(counselor_client, entry_path):
     response = counselor_client.patch(entry_path, {"x": 5000})
 
-    assert get_refusal(response) == (400, "booth_outside_plan")
+    assert get_outcome(response) == (400, "booth_outside_plan")
 
 
 def test_stored_rectangle_outside_the_plan_does_not_block_other_changes(put_booth):
@@ -94,18 +94,18 @@ def test_one_invalid_booth_changes_none(counselor_client, booths_path, fair, emp
 def test_employer_of_another_fair_is_refused(put_booth):
     response = put_booth({"employerId": FairEmployerFactory().employer_id})
 
-    assert get_refusal(response) == (404, "employer_not_listed")
+    assert get_outcome(response) == (404, "employer_not_listed")
 
 
 def test_repeated_employer_is_refused(counselor_client, booths_path, employer):
     response = counselor_client.put(booths_path, [{"employerId": employer.id}] * 2)
 
-    assert get_refusal(response) == (400, "duplicate_employer_id")
+    assert get_outcome(response) == (400, "duplicate_employer_id")
 
 
 @pytest.mark.parametrize("body", [{}, [None], ["A1"], [{"boothCode": "A1"}]])
 def test_malformed_body_is_refused(counselor_client, booths_path, body):
-    assert get_refusal(counselor_client.put(booths_path, body)) == (400, "invalid_input")
+    assert get_outcome(counselor_client.put(booths_path, body)) == (400, "invalid_input")
 
 
 def test_update_takes_a_constant_query_count(counselor_client, booths_path, fair):

@@ -7,8 +7,9 @@ from fairday.models.employers import Employer
 from fairday.models.fairs import DirectorySnapshot
 from fairday.services.directory_cache import get_rendered_directory
 from tests.factories import FairFactory, SlotFactory
-from tests.fairs.helpers import get_names, get_refusal
+from tests.fairs.helpers import get_names
 from tests.queries import count_queries
+from tests.responses import get_outcome
 
 
 @pytest.fixture
@@ -109,4 +110,4 @@ def test_rebuild_takes_a_constant_query_count(guest_client):
 
 
 def test_unknown_fair_is_not_found(guest_client):
-    assert get_refusal(guest_client.get(f"/fairs/{uuid4()}/employers")) == (404, "not_found")
+    assert get_outcome(guest_client.get(f"/fairs/{uuid4()}/employers")) == (404, "not_found")

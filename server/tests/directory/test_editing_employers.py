@@ -1,7 +1,8 @@
 import pytest
 
 from tests.factories import EmployerFactory, FairEmployerFactory
-from tests.fairs.helpers import get_names, get_refusal
+from tests.fairs.helpers import get_names
+from tests.responses import get_outcome
 
 
 @pytest.fixture
@@ -58,7 +59,7 @@ def test_name_of_another_employer_of_the_school_is_refused(counselor_client, sch
 
     response = counselor_client.patch(entry_path, {"name": "ACME"})
 
-    assert get_refusal(response) == (409, "employer_name_taken")
+    assert get_outcome(response) == (409, "employer_name_taken")
 
 
 def test_spelling_of_the_own_name_can_be_corrected(counselor_client, entry_path, employer):
@@ -72,4 +73,4 @@ def test_withdrawn_employer_cannot_be_edited(counselor_client, entry_path):
 
     response = counselor_client.patch(entry_path, {"name": "Renamed"})
 
-    assert get_refusal(response) == (404, "employer_not_listed")
+    assert get_outcome(response) == (404, "employer_not_listed")

@@ -14,10 +14,6 @@ def get_names(response):
     return [record["name"] for record in response.json()]
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_invalid_field_names(response):
     assert response.status_code == 400
     return [field_path.split(".")[0] for field_path in response.json()["fields"]]

@@ -6,7 +6,8 @@ from django.utils import timezone
 
 from fairday.models.bookings import BookingState
 from tests.factories import FairFactory, SlotFactory
-from tests.fairs.helpers import get_invalid_field_names, get_refusal
+from tests.fairs.helpers import get_invalid_field_names
+from tests.responses import get_outcome
 
 NEW_FAIR = {
     "name": "Spring Career Fair",
@@ -67,7 +68,7 @@ def test_invalid_field_is_refused(counselor_client, field_name, value):
 def test_fair_without_duration_is_refused(counselor_client):
     response = counselor_client.post("/fairs", {**NEW_FAIR, "endsAt": NEW_FAIR["startsAt"]})
 
-    assert get_refusal(response) == (400, "fair_ends_before_start")
+    assert get_outcome(response) == (400, "fair_ends_before_start")
 
 
 def test_edit_changes_only_the_given_fields(counselor_client, fair):
@@ -87,7 +88,7 @@ def test_edit_increments_the_revision(counselor_client, fair):
 def test_start_after_the_stored_end_is_refused(counselor_client, fair):
     response = counselor_client.patch(f"/fairs/{fair.id}", {"startsAt": fair.ends_at})
 
-    assert get_refusal(response) == (400, "fair_ends_before_start")
+    assert get_outcome(response) == (400, "fair_ends_before_start")
 
 
 @pytest.mark.parametrize("field_name", ["startsAt", "endsAt"])
@@ -96,7 +97,7 @@ def test_hours_that_cut_into_a_slot_are_refused(counselor_client, fair, slot, fi
 
     response = counselor_client.patch(f"/fairs/{fair.id}", {field_name: during_slot})
 
-    assert get_refusal(response) == (409, "fair_hours_exclude_slots")
+    assert get_outcome(response) == (409, "fair_hours_exclude_slots")
 
 
 def test_hours_that_exactly_cover_the_slots_are_accepted(counselor_client, fair, slot):

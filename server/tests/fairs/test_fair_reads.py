@@ -11,7 +11,8 @@ from tests.factories import (
     FavoriteFactory,
     NoteFactory,
 )
-from tests.fairs.helpers import create_past_fair, get_names, get_refusal
+from tests.fairs.helpers import create_past_fair, get_names
+from tests.responses import get_outcome
 
 
 def test_list_holds_current_and_upcoming_fairs_by_start(guest_client):
@@ -85,7 +86,7 @@ def test_own_fairs_require_a_token(guest_client):
 
 
 def test_unknown_scope_is_refused(guest_client):
-    assert get_refusal(guest_client.get("/fairs?scope=all")) == (400, "invalid_input")
+    assert get_outcome(guest_client.get("/fairs?scope=all")) == (400, "invalid_input")
 
 
 def test_counselor_owns_the_undeleted_fairs_of_the_school(counselor_client, school, fair):

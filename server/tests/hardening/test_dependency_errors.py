@@ -3,14 +3,15 @@ from botocore.exceptions import ClientError, EndpointConnectionError
 from django.http import UnreadablePostError
 
 from fairday.api.error_responses import handle_api_exception
-from tests.accounts.helpers import get_error, upload_resume
+from tests.accounts.helpers import upload_resume
+from tests.responses import get_outcome
 
 
 def test_file_system_failure_answers_503(student_client, settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "regular-file"
     settings.MEDIA_ROOT.touch()
 
-    assert get_error(upload_resume(student_client)) == (503, "service_unavailable")
+    assert get_outcome(upload_resume(student_client)) == (503, "service_unavailable")
 
 
 @pytest.mark.parametrize(

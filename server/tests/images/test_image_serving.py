@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.fairs.helpers import get_refusal
 from tests.images.builders import build_picture
+from tests.responses import get_outcome
 
 
 def test_image_is_public_and_immutable(guest_client, upload_plan):
@@ -23,7 +23,7 @@ def test_image_is_served_from_a_storage_without_files(settings, upload_plan, dow
 
 
 def test_unknown_image_is_not_found(guest_client):
-    assert get_refusal(guest_client.get(f"/images/{uuid4()}.webp")) == (404, "not_found")
+    assert get_outcome(guest_client.get(f"/images/{uuid4()}.webp")) == (404, "not_found")
 
 
 @pytest.mark.parametrize(

@@ -19,6 +19,7 @@ from tests.imports.files import (
     parse_names,
     read_fixture,
 )
+from tests.responses import get_outcome
 
 ENTITY_DECLARATION = b'<!DOCTYPE worksheet [<!ENTITY name "Acme">]><worksheet'
 UNREADABLE_FILES = {
@@ -48,21 +49,17 @@ def build_name_list(row_count):
     return b"Name\n" + b"".join(b"Employer %d\n" % index for index in range(row_count))
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 @pytest.mark.parametrize("file_kind", UNREADABLE_FILES)
 def test_unreadable_file_gets_a_code_that_names_the_cause(post_file, file_kind):
     content, expected_code = UNREADABLE_FILES[file_kind]
 
-    assert get_refusal(post_file(content)) == (400, expected_code)
+    assert get_outcome(post_file(content)) == (400, expected_code)
 
 
 def test_file_one_byte_over_the_limit_is_refused(post_file):
     response = post_file(b"a" * (MAX_SPREADSHEET_BYTES + 1))
 
-    assert get_refusal(response) == (413, "spreadsheet_too_large")
+    assert get_outcome(response) == (413, "spreadsheet_too_large")
 
 
 def test_title_and_header_do_not_count_toward_the_row_limit():
@@ -74,24 +71,24 @@ def test_title_and_header_do_not_count_toward_the_row_limit():
 def test_one_row_over_the_limit_is_refused(post_file):
     response = post_file(build_name_list(MAX_SPREADSHEET_ROWS + 1))
 
-    assert get_refusal(response) == (413, "too_many_rows")
+    assert get_outcome(response) == (413, "too_many_rows")
 
 
 @pytest.mark.parametrize("column_count", [257, 16_384, 1_000_000])
 def test_csv_with_too_many_columns_is_refused(post_file, column_count):
-    assert get_refusal(post_file(b"Name," * column_count)) == (413, "too_many_columns")
+    assert get_outcome(post_file(b"Name," * column_count)) == (413, "too_many_columns")
 
 
 def test_zip_bomb_is_refused(post_file):
     content = build_zip({SHEET_PART_NAME: bytes(MAX_SPREADSHEET_UNPACKED_BYTES + 1)})
 
-    assert get_refusal(post_file(content)) == (413, "workbook_too_large")
+    assert get_outcome(post_file(content)) == (413, "workbook_too_large")
 
 
 def test_sheet_with_30_million_characters_is_refused(post_file):
     content = build_xlsx(*[["Tools " * 5000] * 100] * 10)
 
-    assert get_refusal(post_file(content)) == (413, "workbook_too_large")
+    assert get_outcome(post_file(content)) == (413, "workbook_too_large")
 
 
 @pytest.mark.parametrize(
@@ -108,4 +105,4 @@ def test_sheet_with_30_million_characters_is_refused(post_file):
     ],
 )
 def test_oversized_sheet_within_the_byte_limits_is_refused(post_file, rows_xml, expected_code):
-    assert get_refusal(post_file(build_xlsx_with_extra_rows(rows_xml))) == (413, expected_code)
+    assert get_outcome(post_file(build_xlsx_with_extra_rows(rows_xml))) == (413, expected_code)

@@ -4,9 +4,10 @@ import pytest
 from django.utils import timezone
 
 from fairday.services.invite_codes import create_invite_code
-from tests.accounts.helpers import get_error, sign_up
+from tests.accounts.helpers import sign_up
 from tests.clients import create_client
 from tests.factories import CounselorFactory, EmployerFactory, SchoolFactory
+from tests.responses import get_outcome
 
 INVALID_CODE_ERROR = (400, "invalid_invite_code")
 
@@ -66,7 +67,7 @@ def test_no_code_is_issued_for_an_employer_of_another_school(counselor_client):
     ],
 )
 def test_ambiguous_or_invalid_invitation_is_refused(counselor_client, body):
-    assert get_error(counselor_client.post("/invite-codes", body)) == (400, "invalid_input")
+    assert get_outcome(counselor_client.post("/invite-codes", body)) == (400, "invalid_input")
 
 
 @pytest.mark.parametrize("separator", ["-", "", " ", " – "])
@@ -76,25 +77,25 @@ def test_code_is_accepted_in_lower_case_with_any_separator(code, separator):
 
 @pytest.mark.parametrize("unknown_code", ["AAAA-BBBB-CCCC", "---", "é"])
 def test_unknown_code_is_refused(code, unknown_code):
-    assert get_error(sign_up_recruiter(unknown_code)) == INVALID_CODE_ERROR
+    assert get_outcome(sign_up_recruiter(unknown_code)) == INVALID_CODE_ERROR
 
 
 def test_code_works_once(code):
     sign_up_recruiter(code)
 
-    assert get_error(sign_up_recruiter(code, email="second@example.com")) == INVALID_CODE_ERROR
+    assert get_outcome(sign_up_recruiter(code, email="second@example.com")) == INVALID_CODE_ERROR
 
 
 def test_code_expires_after_14_days(code, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=14))
 
-    assert get_error(sign_up_recruiter(code)) == INVALID_CODE_ERROR
+    assert get_outcome(sign_up_recruiter(code)) == INVALID_CODE_ERROR
 
 
 def test_recruiter_code_admits_no_counselor(code):
     response = sign_up(role="counselor", inviteCode=code)
 
-    assert get_error(response) == (400, "invite_code_role_mismatch")
+    assert get_outcome(response) == (400, "invite_code_role_mismatch")
 
 
 def test_failed_sign_up_does_not_use_the_code(code, student):
@@ -113,7 +114,7 @@ def test_revoked_code_is_refused(counselor_client, code):
     response = counselor_client.delete(f"/invite-codes/{code.lower()}")
 
     assert response.status_code == 204
-    assert get_error(sign_up_recruiter(code)) == INVALID_CODE_ERROR
+    assert get_outcome(sign_up_recruiter(code)) == INVALID_CODE_ERROR
 
 
 def test_counselor_of_another_school_cannot_revoke_a_code(code):

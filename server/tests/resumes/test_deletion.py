@@ -1,5 +1,6 @@
-from tests.accounts.helpers import download_resume, get_error, list_stored_files, upload_resume
+from tests.accounts.helpers import download_resume, list_stored_files, upload_resume
 from tests.factories import PDF_BYTES, BookingFactory
+from tests.responses import get_outcome
 
 
 def test_record_and_stored_file_are_deleted(transactional_db, student_client, media_root):
@@ -19,7 +20,7 @@ def test_deletion_can_be_repeated(student_client):
 def test_future_booking_blocks_the_deletion(student_client, booking):
     response = student_client.delete("/me/resume")
 
-    assert get_error(response) == (409, "resume_in_use")
+    assert get_outcome(response) == (409, "resume_in_use")
     assert download_resume(student_client, booking.resume_id).content == PDF_BYTES
 
 

@@ -4,8 +4,9 @@ import pytest
 from django.core.files.base import ContentFile
 from django.core.files.storage import FileSystemStorage
 
-from tests.accounts.helpers import download_resume, get_error, list_stored_files, upload_resume
+from tests.accounts.helpers import download_resume, list_stored_files, upload_resume
 from tests.factories import PDF_BYTES, build_pdf
+from tests.responses import get_outcome
 
 # Files are deleted after the commit, so these tests need real commits.
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -57,7 +58,7 @@ def test_storage_failure_leaves_the_previous_resume(student_client, settings):
 
     response = upload_resume(student_client, NEW_PDF_BYTES, part_name="new.pdf")
 
-    assert get_error(response) == (503, "service_unavailable")
+    assert get_outcome(response) == (503, "service_unavailable")
     assert student_client.get("/me").json()["resume"] == previous_resume
     assert download_resume(student_client, previous_resume["id"]).content == PDF_BYTES
 

@@ -5,9 +5,10 @@ from django.utils import timezone
 from pypdf import PdfWriter
 
 from fairday.limits import MAX_RESUME_BYTES, MEBIBYTE, TOKEN_IDLE_LIFETIME
-from tests.accounts.helpers import download_resume, get_error, get_field_error_codes, upload_resume
+from tests.accounts.helpers import download_resume, get_field_error_codes, upload_resume
 from tests.clients import create_client
 from tests.factories import PDF_BYTES, UserFactory, build_pdf
+from tests.responses import get_outcome
 
 ENCRYPTION_ALGORITHMS = ["RC4-128", "AES-128", "AES-256"]
 
@@ -106,12 +107,12 @@ def test_file_at_the_size_limit_is_accepted(student_client):
 def test_file_one_byte_over_the_size_limit_is_refused(student_client):
     response = upload_resume(student_client, build_pdf_of_size(MAX_RESUME_BYTES + 1))
 
-    assert get_error(response) == (413, "resume_too_large")
+    assert get_outcome(response) == (413, "resume_too_large")
 
 
 @pytest.mark.parametrize("content", [b"", b"Plain text", b"PK\x03\x04word/document.xml"])
 def test_other_content_named_pdf_is_refused(student_client, content):
-    assert get_error(upload_resume(student_client, content)) == (400, "resume_not_pdf")
+    assert get_outcome(upload_resume(student_client, content)) == (400, "resume_not_pdf")
 
 
 @pytest.mark.parametrize(
@@ -120,7 +121,7 @@ def test_other_content_named_pdf_is_refused(student_client, content):
     ids=["signature_only", "truncated", "no_pages"],
 )
 def test_damaged_pdf_is_refused(student_client, content):
-    assert get_error(upload_resume(student_client, content)) == (400, "resume_damaged")
+    assert get_outcome(upload_resume(student_client, content)) == (400, "resume_damaged")
 
 
 @pytest.mark.parametrize(
@@ -136,7 +137,7 @@ def test_irregular_pdf_that_viewers_open_is_accepted(student_client, content):
 def test_pdf_that_needs_a_password_is_refused(student_client, algorithm):
     response = upload_resume(student_client, build_encrypted_pdf("user-secret", algorithm))
 
-    assert get_error(response) == (400, "resume_password_protected")
+    assert get_outcome(response) == (400, "resume_password_protected")
 
 
 @pytest.mark.parametrize("algorithm", ENCRYPTION_ALGORITHMS)
@@ -155,4 +156,4 @@ def test_large_upload_with_an_expired_token_answers_401(student_client, time_mac
 
     response = upload_resume(student_client, build_pdf_of_size(4 * MEBIBYTE))
 
-    assert get_error(response) == (401, "invalid_token")
+    assert get_outcome(response) == (401, "invalid_token")

@@ -11,7 +11,6 @@ from rest_framework.response import Response
 
 from fairday.api.authentication import get_user
 from fairday.api.base import BaseView, validate_input
-from fairday.api.bookings.pagination import BookingPagination
 from fairday.api.bookings.serializers import (
     AttendanceSerializer,
     BookingFilterSerializer,
@@ -23,6 +22,7 @@ from fairday.api.bookings.serializers import (
     serialize_bookings,
 )
 from fairday.api.downloads import mark_as_download
+from fairday.api.pagination import ForwardCursorPagination
 from fairday.api.permissions import IsReadOnly, IsRecruiter, IsStudent
 from fairday.exporting.calendar import render_calendar
 from fairday.models.accounts import User
@@ -42,6 +42,10 @@ from fairday.services.bookings import (
 )
 
 BOOKING_RESULT_RESPONSES = {200: BookingSerializer, 201: BookingSerializer}
+
+
+class BookingPagination(ForwardCursorPagination):
+    ordering = ("starts_at", "id")
 
 
 def render_booking_result(result: BookingResult, student: User) -> Response:

@@ -1,6 +1,4 @@
 from drf_spectacular.utils import extend_schema
-from rest_framework.exceptions import NotFound
-from rest_framework.pagination import Cursor
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -14,13 +12,6 @@ from fairday.selectors.students import search_linked_students
 
 class StudentPagination(ForwardCursorPagination):
     ordering = ("sort_name", "id")
-
-    def decode_cursor(self, request: Request) -> Cursor | None:
-        cursor = super().decode_cursor(request)
-        # PostgreSQL cannot compare text that holds a NUL character.
-        if cursor and "\x00" in str(cursor.position):
-            raise NotFound(self.invalid_cursor_message)
-        return cursor
 
 
 class StudentListView(BaseView):
