@@ -60,8 +60,14 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   body: { flex: 1 },
-  bodyWithBadge: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
-  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  bodyWithBadge: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  texts: { flexShrink: 1, gap: 1 },
   // Aligns the glyph of a plain IconButton with the card's padding.
   action: { marginRight: -10 },
 });
