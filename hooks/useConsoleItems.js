@@ -17,7 +17,8 @@ export default function useConsoleItems({ fair, bookings, slots, now }) {
     const appointments = isOnlyMine
       ? teamAppointments.filter((appointment) => appointment.recruiterId === recruiterId)
       : teamAppointments;
-    return ITEM_BUILDERS[view](fair, appointments, transitionTime);
+    const listItems = ITEM_BUILDERS[view];
+    return listItems(appointments, { fair, now: transitionTime, ownRecruiterId: recruiterId });
   }, [fair, isOnlyMine, recruiterId, teamAppointments, transitionTime, view]);
 
   return {

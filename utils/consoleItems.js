@@ -39,8 +39,11 @@ function splitByPhase(appointments, now) {
   return phases;
 }
 
-export function listBookingItems(fair, bookings, now) {
+/** Among the bookings in progress, those of `ownRecruiterId` come first. */
+export function listBookingItems(bookings, { fair, now, ownRecruiterId }) {
   const { current, upcoming, past } = splitByPhase(bookings, now);
+  const getRank = ({ recruiterId }) => (recruiterId === ownRecruiterId ? 0 : 1);
+  current.sort((first, second) => getRank(first) - getRank(second));
   const currentItems = current.map((appointment, index) => ({
     type: 'currentBooking',
     key: appointment.id,
@@ -54,7 +57,7 @@ export function listBookingItems(fair, bookings, now) {
   ];
 }
 
-export function listSlotItems(fair, slots, now) {
+export function listSlotItems(slots, { fair, now }) {
   const { current, upcoming, past } = splitByPhase(slots, now);
   return [
     ...buildSection('now', listRowItems(fair, current, 'slot')),

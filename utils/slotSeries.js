@@ -51,5 +51,5 @@ export function suggestSeries(constraints) {
     const slotCount = countFittingSlots(expandSeries(series), constraints);
     if (slotCount > 0) return { ...series, slotCount };
   }
-  return { ...candidates[0], slotCount: 1 };
+  return { ...DEFAULT_SERIES, startsAt: fair.startsAt, slotCount: 1 };
 }

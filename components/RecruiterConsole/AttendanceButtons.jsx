@@ -19,7 +19,7 @@ export default function AttendanceButtons({ booking, isPrimary = false, disabled
       <Button variant="outlined" {...getButtonProps('noShow')} />
       <Button
         icon="checkmark"
-        tone={isPrimary ? undefined : 'brand'}
+        variant={isPrimary ? 'filled' : 'outlined'}
         {...getButtonProps('attended')}
       />
     </ButtonRow>

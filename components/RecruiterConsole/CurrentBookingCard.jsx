@@ -1,50 +1,53 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../constants/theme';
-import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
 import { getEndTime } from '../../utils/appointmentTime';
 import { isHeld } from '../../utils/bookingRules';
 import { getSharedResume, getStudentName } from '../../utils/candidates';
 import { formatTimeRange } from '../../utils/fairTime';
 import BookingStateTag from '../Booking/BookingStateTag';
-import { Button, InitialsAvatar, ListRow, SurfaceCard, Text } from '../common';
+import { Button, InitialsAvatar, ListRow, SurfaceCard, Text, WrapRow } from '../common';
 import ResumeButton from '../Resume/ResumeButton';
 import AttendanceButtons from './AttendanceButtons';
 
 /** `schedule` is the result of `useTeamSchedule`. */
 export default function CurrentBookingCard({ booking, isFirst, schedule }) {
   const { t } = useTranslation('recruiter');
-  const isNarrowScreen = useIsNarrowScreen();
   const name = getStudentName(booking);
   const resume = getSharedResume(booking);
   const teammateName = schedule.getTeammateName(booking);
   const openCandidate = () => schedule.openCandidate(booking);
 
-  const resumeButton = resume && (
-    <ResumeButton
-      hasLabel={!isNarrowScreen}
-      resume={resume}
-      studentName={name}
-      viewer={schedule.resumeViewer}
-    />
-  );
-
   return (
     <SurfaceCard style={[styles.card, !isFirst && styles.following]}>
-      <ListRow
-        leading={<InitialsAvatar name={name} size={44} />}
-        title={name}
-        subtitle={formatTimeRange(booking.startsAt, getEndTime(booking), booking.timezone)}
-        badge={!isHeld(booking) && <BookingStateTag state={booking.state} />}
-        action={resumeButton}
-        onPress={openCandidate}
-      >
-        {teammateName && (
-          <Text variant="bodySmall" color="onSurfaceMuted">
-            {t('withRecruiter', { name: teammateName })}
-          </Text>
+      <WrapRow style={styles.heading}>
+        <View style={styles.student}>
+          <ListRow
+            leading={<InitialsAvatar name={name} size={44} />}
+            title={name}
+            subtitle={formatTimeRange(booking.startsAt, getEndTime(booking), booking.timezone)}
+            badge={!isHeld(booking) && <BookingStateTag state={booking.state} />}
+            hasChevron={false}
+            onPress={openCandidate}
+          >
+            {teammateName && (
+              <Text variant="bodySmall" color="onSurfaceMuted">
+                {t('withRecruiter', { name: teammateName })}
+              </Text>
+            )}
+          </ListRow>
+        </View>
+        {resume && (
+          <View style={styles.resume}>
+            <ResumeButton
+              hasLabel
+              resume={resume}
+              studentName={name}
+              viewer={schedule.resumeViewer}
+            />
+          </View>
         )}
-      </ListRow>
+      </WrapRow>
       {isHeld(booking) ? (
         <AttendanceButtons
           booking={booking}
@@ -67,5 +70,9 @@ export default function CurrentBookingCard({ booking, isFirst, schedule }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 4 },
+  heading: { rowGap: 0 },
+  // The résumé button moves under the name when it would leave the name less width than this.
+  student: { flex: 1, minWidth: '60%' },
+  resume: { paddingVertical: 8 },
   following: { marginTop: CARD_GAP },
 });

@@ -38,7 +38,6 @@ export default function ResumeButton({ resume, studentName, viewer, hasLabel = f
 }
 
 const styles = StyleSheet.create({
-  // The right margin cancels the outdent that ListRow gives its action.
-  pill: { marginLeft: 8, marginRight: 10, borderRadius: TOUCH_TARGET / 2 },
+  pill: { borderRadius: TOUCH_TARGET / 2 },
   spinner: { width: TOUCH_TARGET },
 });

@@ -36,6 +36,7 @@ export default function PagedList({ query, timezone, emptyView, renderRow }) {
     if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) query.fetchNextPage();
   }
 
+  // The inner View always renders, so that the gap also separates the callout from the rows.
   const header = (
     <View style={styles.header}>
       {hasFreshness && <StaleDataCallout query={query} timezone={timezone} />}
