@@ -1,7 +1,13 @@
 import debounce from 'lodash.debounce';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { scheduleOnRN } from 'react-native-worklets';
-import { computeDetail, computeFocusTransform, isDetailCurrent } from '../utils/planViewport';
+import { getTypicalBoothSize } from '../utils/planBooths';
+import {
+  computeDetail,
+  computeFocusTransform,
+  computePlanLayout,
+  isDetailCurrent,
+} from '../utils/planViewport';
 
 const IDLE_DELAY_MS = 100;
 const ZOOM_STEP = 2;
@@ -11,8 +17,13 @@ const FIT_TRANSFORM = { translateX: 0, translateY: 0, scale: 1 };
  * Follows a ResumableZoom without rendering while it moves. Once it is idle, `detail` says what to
  * draw at full resolution, and `sizeKey` identifies the sizes that the zoom view has measured.
  */
-function useIdleZoomState(layout) {
+function useIdleZoomState({ planSize, viewportSize, booths }) {
   const [idleState, setIdleState] = useState({ transform: FIT_TRANSFORM, sizeKey: null });
+  const layout = useMemo(() => {
+    if (!viewportSize) return null;
+    const boothSize = getTypicalBoothSize(booths, planSize);
+    return computePlanLayout({ planSize, viewportSize, fitSize: idleState.fitSize, boothSize });
+  }, [booths, planSize, viewportSize, idleState.fitSize]);
   const detail = useMemo(
     () => layout && computeDetail(layout, idleState.transform),
     [layout, idleState.transform],
@@ -23,7 +34,9 @@ function useIdleZoomState(layout) {
       debounce(({ containerSize, childSize, ...transform }) => {
         const sizeKey = JSON.stringify([containerSize, childSize]);
         if (sizeKey !== idleState.sizeKey || !isDetailCurrent(layout, transform, detail)) {
-          setIdleState({ transform, sizeKey });
+          // A zoomed plan keeps its size when a card or the keyboard shrinks the viewport.
+          const fitSize = transform.scale > 1 ? layout.fitSize : undefined;
+          setIdleState({ transform, sizeKey, fitSize });
         }
       }, IDLE_DELAY_MS),
     [layout, detail, idleState.sizeKey],
@@ -38,32 +51,30 @@ function useIdleZoomState(layout) {
     [scheduleIdleUpdate],
   );
 
-  return { detail, sizeKey: idleState.sizeKey, handleUpdate };
+  return { layout, detail, sizeKey: idleState.sizeKey, handleUpdate };
 }
 
 /**
  * Drives the plan's ResumableZoom, which takes `zoomProps`. Each new `focusRequest`, an object
  * `{ isCentered }`, shows `focusRectangle` and holds through resizes until the user moves the plan.
  */
-export default function usePlanViewport(layout, { focusRequest, focusRectangle }) {
+export default function usePlanViewport({ focusRequest, focusRectangle, ...layoutInputs }) {
   const zoomRef = useRef(null);
   const dismissedRequestRef = useRef(null);
-  const { detail, sizeKey, handleUpdate } = useIdleZoomState(layout);
+  const { layout, detail, sizeKey, handleUpdate } = useIdleZoomState(layoutInputs);
 
-  const applyFocusRequest = useEffectEvent(() => {
-    if (!focusRectangle || !zoomRef.current) return;
-    const transform = computeFocusTransform(layout, zoomRef.current.getState(), {
-      rectangle: focusRectangle,
-      isCentered: focusRequest.isCentered,
-    });
-    if (transform) zoomRef.current.setTransformState(transform);
+  const updateTransform = useEffectEvent(() => {
+    const transform = zoomRef.current.getState();
+    const hasFocus = focusRectangle && focusRequest !== dismissedRequestRef.current;
+    const focus = { rectangle: focusRectangle, isCentered: focusRequest?.isCentered };
+    zoomRef.current.setTransformState(
+      hasFocus ? computeFocusTransform(layout, transform, focus) : transform,
+    );
   });
 
-  // The zoom view clamps a transform to its measured size, so a request waits for the measurement.
+  // The zoom view clamps a transform to its measured size, but only when the transform is set.
   useEffect(() => {
-    if (sizeKey && focusRequest && focusRequest !== dismissedRequestRef.current) {
-      applyFocusRequest();
-    }
+    if (sizeKey) updateTransform();
   }, [focusRequest, sizeKey]);
 
   function dismissFocusRequest() {
@@ -76,6 +87,7 @@ export default function usePlanViewport(layout, { focusRequest, focusRectangle }
   }
 
   return {
+    layout,
     detail,
     zoomIn: () => multiplyZoom(ZOOM_STEP),
     zoomOut: () => multiplyZoom(1 / ZOOM_STEP),

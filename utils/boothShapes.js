@@ -8,7 +8,8 @@ import { getInitials } from './text';
 const MIN_FONT_SIZE = 7;
 const MAX_FONT_SIZE = 14;
 export const NAME_FONT_SIZE = 10;
-const LABEL_PADDING = 2;
+const CODE_FILL_RATIO = 0.74;
+const NAME_PADDING = 2;
 // Average glyph widths of Inter as a fraction of the font size. SVG text cannot be measured first.
 const CODE_GLYPH_WIDTH = 0.7;
 const NAME_GLYPH_WIDTH = 0.6;
@@ -60,15 +61,11 @@ function truncateText(text, maxLength) {
  * illegible. `name` is shortened to fit, and null if there is no room for a second line.
  */
 export function fitBoothLabel({ code, name, w, h }) {
-  const textWidth = w - 2 * LABEL_PADDING;
-  const fontSize = Math.min(
-    MAX_FONT_SIZE,
-    h - 2 * LABEL_PADDING,
-    textWidth / (code.length * CODE_GLYPH_WIDTH),
-  );
+  const fittedSize = Math.min(h, w / (code.length * CODE_GLYPH_WIDTH));
+  const fontSize = Math.min(MAX_FONT_SIZE, CODE_FILL_RATIO * fittedSize);
   if (fontSize < MIN_FONT_SIZE) return null;
 
-  const nameLength = Math.floor(textWidth / (NAME_FONT_SIZE * NAME_GLYPH_WIDTH));
+  const nameLength = Math.floor((w - 2 * NAME_PADDING) / (NAME_FONT_SIZE * NAME_GLYPH_WIDTH));
   const hasName = h >= MIN_HEIGHT_FOR_NAME && nameLength >= MIN_NAME_LENGTH;
   return { fontSize, name: hasName ? truncateText(name, nameLength) : null };
 }

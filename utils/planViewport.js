@@ -16,25 +16,30 @@ const MIN_ZOOM_LIMIT = 4;
 const MAX_ZOOM_LIMIT = 24;
 const BOOTH_POINTS_AT_MAX_ZOOM = 72;
 const BOOTH_POINTS_WHEN_CENTERED = 36;
-// At a pixel density of 4 this is 4,096 pixels, the largest texture that every phone accepts.
-const DETAIL_SIDE_POINTS = 1024;
+// Within 4,096 pixels, the largest texture that every phone accepts, up to a pixel density of 4.
+const DETAIL_SIDE_POINTS = 1000;
 
-/** Returns the `layout` of the other functions. `fitScale` is the points per pixel at zoom 1. */
-export function computePlanLayout({ planSize, viewportSize, boothSize }) {
+/**
+ * Returns the `layout` of the other functions. Its `fitScale` is the points per pixel at zoom 1,
+ * at which the plan fits into `fitSize`.
+ */
+export function computePlanLayout({ planSize, viewportSize, fitSize = viewportSize, boothSize }) {
   const fitScale = Math.min(
-    Math.max(1, viewportSize.width - 2 * PLAN_PADDING) / planSize.width,
-    Math.max(1, viewportSize.height - 2 * PLAN_PADDING) / planSize.height,
+    Math.max(1, fitSize.width - 2 * PLAN_PADDING) / planSize.width,
+    Math.max(1, fitSize.height - 2 * PLAN_PADDING) / planSize.height,
   );
   const boothZoom = BOOTH_POINTS_AT_MAX_ZOOM / (Math.min(boothSize.w, boothSize.h) * fitScale);
   const maxZoom = clampNumber(boothZoom, MIN_ZOOM_LIMIT, MAX_ZOOM_LIMIT);
-  return { planSize, viewportSize, fitScale, maxZoom };
+  return { planSize, viewportSize, fitSize, fitScale, maxZoom };
 }
 
 /** `point` is relative to the zoomed view, so the transform has already been removed from it. */
 export function convertToPlanPoint({ planSize, viewportSize, fitScale }, point) {
+  const getMargin = (dimension) =>
+    Math.max(PLAN_PADDING, (viewportSize[dimension] - planSize[dimension] * fitScale) / 2);
   return {
-    x: planSize.width / 2 + (point.x - viewportSize.width / 2) / fitScale,
-    y: planSize.height / 2 + (point.y - viewportSize.height / 2) / fitScale,
+    x: (point.x - getMargin('width')) / fitScale,
+    y: (point.y - getMargin('height')) / fitScale,
   };
 }
 
@@ -67,7 +72,7 @@ export function isDetailCurrent(layout, transform, { zoom, region }) {
 
 /**
  * Returns the transform that shows `rectangle`. If `isCentered`, it is centered at a legible size.
- * Otherwise the plan moves only when the rectangle is out of view, and null means no change.
+ * Otherwise the plan moves only when the rectangle is out of view.
  */
 export function computeFocusTransform(layout, transform, { rectangle, isCentered }) {
   const { planSize, fitScale, maxZoom } = layout;
@@ -77,7 +82,7 @@ export function computeFocusTransform(layout, transform, { rectangle, isCentered
     w: 0,
     h: 0,
   });
-  if (isVisible && !isCentered) return null;
+  if (isVisible && !isCentered) return transform;
 
   const legibleZoom = BOOTH_POINTS_WHEN_CENTERED / (Math.min(rectangle.w, rectangle.h) * fitScale);
   const scale = isCentered ? clampNumber(legibleZoom, 1, maxZoom) : transform.scale;

@@ -6,7 +6,7 @@ import { Callout, Text } from '../common';
 import PlanPanel from '../PlanView/PlanPanel';
 import BoothEmployer from './BoothEmployer';
 
-export default function BoothCard({ fair, booth, formatVisit, onClose }) {
+export default function BoothCard({ fair, booth, formatVisit }) {
   const { t } = useTranslation('floorPlan');
   const { employers, rectangle } = booth;
 
@@ -21,12 +21,7 @@ export default function BoothCard({ fair, booth, formatVisit, onClose }) {
       {employers.map((employer, index) => (
         <Fragment key={employer.id}>
           {index > 0 && <Divider bold />}
-          <BoothEmployer
-            fair={fair}
-            employer={employer}
-            visitText={formatVisit(employer)}
-            onClose={index === 0 ? onClose : undefined}
-          />
+          <BoothEmployer fair={fair} employer={employer} visitText={formatVisit(employer)} />
         </Fragment>
       ))}
     </PlanPanel>

@@ -6,11 +6,11 @@ import useBookingStatus from '../../hooks/useBookingStatus';
 import useFairNavigation from '../../hooks/useFairNavigation';
 import { formatTime } from '../../utils/fairTime';
 import { formatBooth, joinDetails } from '../../utils/text';
-import { Button, ButtonRow, EmployerLogo, IconButton, ListRow } from '../common';
+import { Button, ButtonRow, EmployerLogo, ListRow } from '../common';
 import FavoriteButton from '../Fair/FavoriteButton';
 
-/** One employer on the card of the selected booth. `onClose` adds the card's close button. */
-export default function BoothEmployer({ fair, employer, visitText, onClose }) {
+/** One employer on the card of the selected booth. */
+export default function BoothEmployer({ fair, employer, visitText }) {
   const { t } = useTranslation('floorPlan');
   const { openEmployer, openTab, startBooking } = useFairNavigation(fair.id);
   const getBookingStatus = useBookingStatus(fair);
@@ -22,20 +22,7 @@ export default function BoothEmployer({ fair, employer, visitText, onClose }) {
         title={employer.name}
         subtitle={joinDetails([formatBooth(employer.boothCode), visitText])}
         leading={<EmployerLogo name={employer.name} logoUrl={employer.logoUrl} />}
-        action={
-          <View style={styles.actions}>
-            <FavoriteButton fairId={fair.id} employer={employer} />
-            {onClose && (
-              <IconButton
-                isPlain
-                icon="close"
-                color="onSurfaceMuted"
-                label={t('closeCard')}
-                onPress={onClose}
-              />
-            )}
-          </View>
-        }
+        action={<FavoriteButton fairId={fair.id} employer={employer} />}
       />
       <ButtonRow>
         <Button
@@ -63,5 +50,4 @@ export default function BoothEmployer({ fair, employer, visitText, onClose }) {
 
 const styles = StyleSheet.create({
   employer: { paddingTop: 2, paddingBottom: CARD_PADDING },
-  actions: { flexDirection: 'row' },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChip, StaleDataCallout } from '../common';
+import { FilterChip, IconButton, StaleDataCallout } from '../common';
 import BoothListSheet from '../PlanView/BoothListSheet';
 import PlanPanel from '../PlanView/PlanPanel';
 import PlanStack from '../PlanView/PlanStack';
@@ -30,6 +30,11 @@ export default function PublishedPlan({ floorPlan }) {
         focusRequest={floorPlan.selection}
         focusRectangle={selectedBooth?.rectangle}
         onTap={floorPlan.selectBoothNear}
+        cornerAction={
+          selectedBooth && (
+            <IconButton icon="close" label={t('closeCard')} onPress={floorPlan.clearSelection} />
+          )
+        }
         toolbarAction={
           <FilterChip
             isProminent
@@ -46,7 +51,6 @@ export default function PublishedPlan({ floorPlan }) {
           fair={fair}
           booth={selectedBooth}
           formatVisit={formatVisit}
-          onClose={floorPlan.clearSelection}
         />
       ) : (
         <PlanPanel>

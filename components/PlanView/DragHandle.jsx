@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TOUCH_TARGET } from '../../constants/theme';
 import useServices from '../../hooks/useServices';
@@ -41,6 +41,7 @@ export default function DragHandle({
 }) {
   const { colors } = useTheme();
   const { playImpact } = useServices().haptics;
+  const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const frameStyle = useAnimatedStyle(() =>
     getTargetFrame(handle, scaleRectangle(draggedRectangle.get(), pointsPerPixel)),
   );
@@ -49,9 +50,12 @@ export default function DragHandle({
     .withTestId(`drag-${handle}`)
     .minDistance(ACTIVATION_DISTANCE)
     .maxPointers(1)
+    // The event's own translation omits the distance moved before the gesture was recognized.
+    .onBegin(({ absoluteX, absoluteY }) => touchOrigin.set({ x: absoluteX, y: absoluteY }))
     .onStart(() => scheduleOnRN(playImpact))
-    .onUpdate(({ translationX, translationY }) => {
-      const offset = { x: translationX / pointsPerPixel, y: translationY / pointsPerPixel };
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      const { x, y } = touchOrigin.get();
+      const offset = { x: (absoluteX - x) / pointsPerPixel, y: (absoluteY - y) / pointsPerPixel };
       const minSide = MIN_SIDE_POINTS / pointsPerPixel;
       draggedRectangle.set(dragRectangle(rectangle, { handle, offset, minSide, planSize }));
     })

@@ -20,6 +20,6 @@ export default function PlanPanel({ children, ...scrollViewProps }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, maxHeight: '52%', borderRadius: CARD_RADIUS },
+  panel: { flexGrow: 0, maxHeight: '47%', borderRadius: CARD_RADIUS },
   content: { paddingHorizontal: CARD_PADDING },
 });

@@ -1,19 +1,19 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { CARD_GAP, CARD_RADIUS, TOUCH_TARGET } from '../../constants/theme';
 import usePlanImage from '../../hooks/usePlanImage';
 import usePlanViewport from '../../hooks/usePlanViewport';
-import { getTypicalBoothSize } from '../../utils/planBooths';
-import { computePlanLayout, convertToPlanPoint, PLAN_PADDING } from '../../utils/planViewport';
+import { convertToPlanPoint, PLAN_PADDING } from '../../utils/planViewport';
 import { IconButton, SurfaceCard } from '../common';
 import PlanDrawing from './PlanDrawing';
 import PlanImageCallout from './PlanImageCallout';
 import RectangleEditor from './RectangleEditor';
 
 /**
- * The zoomable plan under a toolbar of `toolbarAction` and the zoom buttons.
+ * The zoomable plan under a toolbar of `toolbarAction` and the zoom buttons. `cornerAction` floats
+ * over its bottom right corner.
  *
  * `onTap(point, tolerance)` receives plan pixels; `tolerance` is half a touch target. An
  * `editedRectangle` can be dragged and resized. See usePlanViewport for the focus props.
@@ -25,6 +25,7 @@ export default function PlanView({
   shapes,
   hasToolbar = true,
   toolbarAction,
+  cornerAction,
   focusRequest,
   focusRectangle,
   editedRectangle,
@@ -34,11 +35,10 @@ export default function PlanView({
   const { t } = useTranslation('floorPlan');
   const planImage = usePlanImage(floorPlanUrl);
   const [viewportSize, setViewportSize] = useState(null);
-  const layout = useMemo(() => {
-    const boothSize = getTypicalBoothSize(booths, planSize);
-    return viewportSize && computePlanLayout({ planSize, viewportSize, boothSize });
-  }, [booths, planSize, viewportSize]);
-  const { detail, zoomIn, zoomOut, resetZoom, zoomProps } = usePlanViewport(layout, {
+  const { layout, detail, zoomIn, zoomOut, resetZoom, zoomProps } = usePlanViewport({
+    planSize,
+    viewportSize,
+    booths,
     focusRequest,
     focusRectangle,
   });
@@ -95,6 +95,7 @@ export default function PlanView({
             </ResumableZoom>
           )}
         </View>
+        {cornerAction && <View style={styles.corner}>{cornerAction}</View>}
       </SurfaceCard>
     </View>
   );
@@ -106,5 +107,6 @@ const styles = StyleSheet.create({
   toolbarAction: { flex: 1, alignItems: 'flex-start' },
   card: { flex: 1, padding: 0 },
   viewport: { flex: 1, overflow: 'hidden', borderRadius: CARD_RADIUS - 1 },
+  corner: { position: 'absolute', right: 8, bottom: 8 },
   plan: { margin: PLAN_PADDING },
 });

@@ -2,10 +2,10 @@ import { useTheme } from 'react-native-paper';
 import { Circle, Text as SvgText } from 'react-native-svg';
 import { BASELINE_RATIO } from './BoothShape';
 
-const RADIUS = 8;
-const FONT_SIZE = 10;
+const RADIUS = 7;
+const FONT_SIZE = 9;
 // Moves the badge outward, so that it leaves a small booth and its label visible.
-const CORNER_OFFSET = 2;
+const CORNER_OFFSET = 1;
 
 /** The visit number on the top left corner `x`, `y` of a booth, in points. */
 export default function VisitBadge({ x, y, visitNumber }) {
