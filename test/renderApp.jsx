@@ -1,5 +1,5 @@
 import { act, render } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, ScrollView } from 'react-native';
 import App from '../App';
 import { startSession } from '../redux/slices/account';
 import { createRuntime } from '../services/runtime';
@@ -7,6 +7,9 @@ import { createFakeDevice } from './device.fake';
 import { advanceTime } from './interactions';
 
 const SETTLE_TIME_MS = 300;
+
+// Reanimated follows a scroll view by its native tag, which React Native's mock does not have.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 async function storeSession({ api, device, user }) {
   const { session, store } = await createRuntime(device);

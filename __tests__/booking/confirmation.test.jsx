@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
 import createBookingScenario from '../../test/bookingScenario';
 import { pressButton, pressControl } from '../../test/interactions';
+import { waitForLiveUpdate } from '../../test/liveSteps';
 import { getFairInstant } from '../../test/records';
 
 const OVERLAP_MESSAGE = 'You already have a booking at that time';
@@ -186,6 +187,20 @@ describe('an unreliable network', () => {
     api.intercept('POST /bookings', FAULTS.lostResponse);
 
     await pressButton('Confirm booking');
+
+    await expectMyDayToShow('11:40 AM');
+  });
+
+  it('shows a success when a live update arrives before the response', async () => {
+    const { device } = await openSummary();
+    api.intercept('POST /bookings', (respond) => {
+      respond();
+      device.socketServer.publishToUser(scenario.student, { type: 'bookings_changed' });
+      return FAULTS.noAnswer();
+    });
+
+    await pressButton('Confirm booking');
+    await waitForLiveUpdate();
 
     await expectMyDayToShow('11:40 AM');
   });

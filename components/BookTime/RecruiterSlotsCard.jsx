@@ -1,19 +1,19 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
 import { groupByFairDate } from '../../utils/appointmentDates';
 import { joinDetails } from '../../utils/text';
 import { InitialsAvatar, ListRow, SurfaceCard, Text } from '../common';
 import SlotTile from './SlotTile';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 const CELL_PADDING = 4;
 
 /** `slots` belong to one recruiter and are sorted by start time. */
 export default function RecruiterSlotsCard({ fair, slots, selectedSlotId, onSelectSlot }) {
   const { t } = useTranslation('booking');
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = { minWidth: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '49.9%' : '33.3%' };
+  // Just under a half or a third, so that rounding cannot wrap the last column.
+  const cellStyle = { minWidth: useIsNarrowScreen() ? '49.9%' : '33.3%' };
   const [{ recruiterName, recruiterTitle }] = slots;
   const lengths = slots.map(({ minutes }) => minutes);
   const shortest = Math.min(...lengths);

@@ -32,19 +32,14 @@ export default function AppointmentSheet({
     <Sheet visible={visible} title={t('yourBooking')} onDismiss={onDismiss}>
       <AppointmentSummary fair={fair} employer={employer} appointment={booking} />
       <ButtonRow>
-        <Button icon="business-outline" label={t('details')} {...getLinkProps(openEmployer)} />
+        <Button label={t('details')} {...getLinkProps(openEmployer)} />
         {isOnFloorPlan(fair, employer) && (
-          <Button icon="map-outline" label={t('showOnMap')} {...getLinkProps(showOnMap)} />
+          <Button label={t('showOnMap')} {...getLinkProps(showOnMap)} />
         )}
       </ButtonRow>
       {isRestricted && <DisabledReason text={t(`changeRestrictions.${changeRestriction}`)} />}
       <ButtonRow>
-        <Button
-          icon="swap-horizontal-outline"
-          label={t('reschedule')}
-          disabled={isRestricted}
-          {...getLinkProps(startBooking)}
-        />
+        <Button label={t('reschedule')} disabled={isRestricted} {...getLinkProps(startBooking)} />
         <Button
           isCompact
           tone="error"

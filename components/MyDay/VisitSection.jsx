@@ -47,6 +47,7 @@ function VisitSection({ fairId, visits, withdrawnFavorites, scrollViewRef }) {
             dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
             enableActiveItemSnap={false}
             activeItemScale={1.02}
+            itemsLayoutTransitionMode="reorder"
             overDrag="vertical"
             scrollableRef={scrollViewRef}
             onDragStart={() => haptics.playImpact()}
