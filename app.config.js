@@ -24,13 +24,10 @@ module.exports = {
     },
     // Android 12 and later deliver a reminder on time only with this permission.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
   },
   plugins: [
+    // Plugins edit the native projects in reverse order, so the first one runs after the others.
+    './plugins/withoutUnusedPermissions',
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-localization',

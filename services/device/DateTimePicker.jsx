@@ -34,9 +34,19 @@ function DialogPicker(props) {
       ...getNativeProps(props),
       is24Hour: USES_24_HOUR_CLOCK,
       onDismiss,
+      // Otherwise a dialog that failed to open would leave its field open and unusable.
+      onError: onDismiss,
     });
   });
-  useEffect(() => openDialog(), []);
+
+  useEffect(() => {
+    openDialog();
+    // A link or an expired session can close the screen under the dialog.
+    return () => {
+      DateTimePickerAndroid.dismiss(props.mode);
+    };
+  }, [props.mode]);
+
   return null;
 }
 

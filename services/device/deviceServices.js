@@ -10,8 +10,10 @@ import system from './system';
 import { createTokenStorage } from './tokenStorage';
 
 /** Returns everything that the app needs from the phone. */
-export function createDeviceServices(apiUrl) {
-  if (!apiUrl) throw new Error('apiUrl is empty: set FAIRDAY_API_URL when building the app');
+export function createDeviceServices(serverUrl) {
+  if (!serverUrl) throw new Error('serverUrl is empty: set FAIRDAY_API_URL when building the app');
+  // The server has no `//health` or `//ws`, so a trailing slash would keep the app offline.
+  const apiUrl = serverUrl.replace(/\/+$/, '');
 
   return {
     apiUrl,

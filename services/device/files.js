@@ -6,9 +6,14 @@ import ApiError from '../api/ApiError';
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 // expo-document-picker copies each picked file into this cache directory.
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+// Both file systems allow 255 bytes in a name, and a character takes up to four.
+const MAX_FILE_NAME_LENGTH = 63;
 
+/** Returns one visible path segment that keeps the extension, by which other apps open the file. */
 function sanitizeFileName(fileName) {
-  return fileName.replace(/[^\p{L}\p{M}\p{N} ._()-]/gu, '_');
+  const safeName = fileName.replace(/^\.|[^\p{L}\p{M}\p{N} ._()-]/gu, '_');
+  const [, stem, extension = ''] = /^(.*?)(\.\w{1,5})?$/.exec(safeName);
+  return [...stem].slice(0, MAX_FILE_NAME_LENGTH - extension.length).join('') + extension;
 }
 
 export default {
