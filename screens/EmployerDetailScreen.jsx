@@ -52,7 +52,11 @@ export default function EmployerDetailScreen({ route }) {
               onOpenWebsite={detail.openWebsite}
             />
           ) : (
-            <WithdrawnEmployer fairId={fairId} employer={detail.recordedEmployer} />
+            <WithdrawnEmployer
+              fairId={fairId}
+              employer={detail.recordedEmployer}
+              isRefreshing={directoryQuery.isFetching}
+            />
           )}
         </ScrollContent>
       </QueryBoundary>

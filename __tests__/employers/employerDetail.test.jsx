@@ -93,6 +93,18 @@ describe('content', () => {
     expect(screen.getByText('Halcyon Robotics')).toBeOnTheScreen();
   });
 
+  it('waits for the directory when a link names an employer that the stored one lacks', async () => {
+    const { restartApp } = await openEmployerLink();
+    const newEmployer = api.database.addEmployer(fair, { name: 'Zephyr Air' });
+    api.intercept('GET /fairs/:fairId/employers', FAULTS.noAnswer);
+    jest.setSystemTime(Date.parse(getFairInstant('11:00')));
+
+    await restartApp({ link: `fairs/${fair.id}/employers/${newEmployer.id}` });
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByText('No longer attending')).toBeNull();
+  });
+
   it('loads the rest of the fair when a link opens it', async () => {
     await openEmployerLink();
 

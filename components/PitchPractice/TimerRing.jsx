@@ -38,7 +38,13 @@ export default function TimerRing({ remainingSeconds, elapsedFraction }) {
           />
         </Svg>
       </View>
-      <Text isTabular variant="headlineLarge" color="onHero" maxFontSizeMultiplier={1.5}>
+      <Text
+        aria-hidden
+        isTabular
+        variant="headlineLarge"
+        color="onHero"
+        maxFontSizeMultiplier={1.5}
+      >
         {remainingSeconds}
       </Text>
     </View>
