@@ -20,6 +20,7 @@ export default function useForm({ initialValues, validationSchema, onSubmit }) {
         await onSubmit(values);
       } catch (error) {
         setStatus({ error, rejectedValues: values });
+        inputsByName.current[Object.keys(getFieldErrorMessages(error))[0]]?.focus();
       }
     },
   });
@@ -74,6 +75,7 @@ export default function useForm({ initialValues, validationSchema, onSubmit }) {
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
     submitError: hasServerFieldError ? undefined : error,
+    hasFieldError: Object.keys(formik.values).some(getFieldError),
     setFieldValue: formik.setFieldValue,
     setValues: formik.setValues,
     resetForm: formik.resetForm,
