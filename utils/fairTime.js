@@ -61,6 +61,12 @@ export function isMultiDayFair(fair) {
   return !isSameLocalDay(fair.startsAt, fair.endsAt, fair.timezone);
 }
 
+/** Returns "Feb 9", or "Feb 9 – Feb 11" for a fair of several days. */
+export function formatFairDates(fair) {
+  const instants = isMultiDayFair(fair) ? [fair.startsAt, fair.endsAt] : [fair.startsAt];
+  return instants.map((instant) => formatShortDate(instant, fair.timezone)).join(' – ');
+}
+
 /** Returns "10:32 AM" on the day of `now`, and "Feb 7, 10:32 AM" on any other day. */
 export function formatTimestamp(instant, timezone, now) {
   const time = formatTime(instant, timezone);

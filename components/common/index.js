@@ -12,6 +12,7 @@ export { default as EmptyView } from './EmptyView';
 export { default as ErrorCallout } from './ErrorCallout';
 export { default as FileField } from './FileField';
 export { default as FilterChip } from './FilterChip';
+export { default as FormErrorCallout } from './FormErrorCallout';
 export { default as HeroAction } from './HeroAction';
 export { default as HeroCard } from './HeroCard';
 export { default as Icon } from './Icon';
