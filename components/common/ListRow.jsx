@@ -11,6 +11,7 @@ import Touchable from './Touchable';
  */
 export default function ListRow({
   title,
+  titleLineCount,
   subtitle,
   icon,
   tone,
@@ -31,7 +32,9 @@ export default function ListRow({
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
         <View style={[styles.body, badge && styles.bodyWithBadge]}>
           <View style={styles.texts}>
-            <Text variant="titleMedium">{title}</Text>
+            <Text variant="titleMedium" numberOfLines={titleLineCount}>
+            {title}
+          </Text>
             {Boolean(subtitle) && (
               <Text variant="bodySmall" color="onSurfaceMuted">
                 {subtitle}
