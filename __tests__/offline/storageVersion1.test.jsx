@@ -12,6 +12,10 @@ import storedValuesByKey from '../../test/fixtures/storageVersion1.json';
 import { launchRuntime, setPhoneClockError } from '../../test/launchRuntime';
 import renderApp from '../../test/renderApp';
 
+const STUDENT_ID = 'be2ed62c-8b60-4b3b-b7d8-1cb225332dd7';
+const FAIR_ID = '401283a5-1283-49ea-bc0e-c61fbed4f287';
+const CORVANE_ID = '4862e690-06a7-430c-a432-230718dcff71';
+
 let api, device;
 
 beforeEach(async () => {
@@ -20,7 +24,7 @@ beforeEach(async () => {
   for (const [key, value] of Object.entries(storedValuesByKey)) {
     await device.storage.setItem(key, value);
   }
-  const student = api.database.addStudent({ id: 'student-1' });
+  const student = api.database.addStudent({ id: STUDENT_ID });
   await device.tokenStorage.saveToken(api.database.issueToken(student));
   setPhoneClockError(api, millisecondsInHour);
   api.isReachable = false;
@@ -28,7 +32,7 @@ beforeEach(async () => {
 });
 
 it('opens the notes with their checkboxes', async () => {
-  await renderApp({ api, device, link: 'fairs/fair-1/notes' });
+  await renderApp({ api, device, link: `fairs/${FAIR_ID}/notes` });
 
   expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   expect(screen.getByRole('checkbox', { name: /Synced and done/ })).toBeChecked();
@@ -36,13 +40,13 @@ it('opens the notes with their checkboxes', async () => {
 });
 
 it('opens the directory with its filter', async () => {
-  await renderApp({ api, device, link: 'fairs/fair-1' });
+  await renderApp({ api, device, link: `fairs/${FAIR_ID}` });
 
   expect(getListedNames()).toEqual(['Halcyon Robotics']);
 });
 
 it('opens the favorites', async () => {
-  await renderApp({ api, device, link: 'fairs/fair-1/my-day' });
+  await renderApp({ api, device, link: `fairs/${FAIR_ID}/my-day` });
 
   expect(screen.getByText('Corvane Aerospace')).toBeOnTheScreen();
 });
@@ -66,7 +70,7 @@ it('keeps the note of the guest apart', async () => {
 });
 
 it('uploads the unsynced edit on reconnect', async () => {
-  api.database.addEmployer(api.database.addFair({ id: 'fair-1' }), { id: 'employer-1' });
+  api.database.addEmployer(api.database.addFair({ id: FAIR_ID }), { id: CORVANE_ID });
   const app = await renderApp({ api, device });
 
   await app.setOnline(true);
