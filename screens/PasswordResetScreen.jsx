@@ -24,7 +24,10 @@ export default function PasswordResetScreen() {
         title={t('passwordReset.requestTitle')}
         subtitle={t('passwordReset.requestSubtitle')}
       >
-        <EmailField {...requestForm.getTextFieldProps('email', { isLast: true })} />
+        <EmailField
+          icon="mail-outline"
+          {...requestForm.getTextFieldProps('email', { isLast: true })}
+        />
         <AuthSubmitButton form={requestForm} label={t('passwordReset.sendCode')} />
       </AuthLayout>
     );

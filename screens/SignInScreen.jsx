@@ -25,9 +25,13 @@ export default function SignInScreen() {
   return (
     <AuthLayout title={t('signIn.title')} subtitle={subtitle} isCompact={isSessionExpired}>
       {isSessionExpired && <ExpiredSessionCallout />}
-      <EmailField {...form.getTextFieldProps('email', { nextName: 'password' })} />
+      <EmailField
+        icon="mail-outline"
+        {...form.getTextFieldProps('email', { nextName: 'password' })}
+      />
       <PasswordField
         label={t('fields.password')}
+        icon="lock-closed-outline"
         autoComplete="current-password"
         {...form.getTextFieldProps('password', { isLast: true })}
       />

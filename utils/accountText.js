@@ -2,14 +2,18 @@ import i18n from '../localization/i18n';
 import { formatShortDate, formatTime, isSameLocalDay } from './fairTime';
 import { joinDetails } from './text';
 
-/** Returns "2 favorites, 1 note", or an empty string when the guest saved nothing. */
+/** Returns "2 favorites and 1 note", or an empty string when the guest saved nothing. */
 export function formatGuestData({ favoriteCount, noteCount, pitch }) {
   const parts = [
     favoriteCount && i18n.t('account:guestData.favorites', { count: favoriteCount }),
     noteCount && i18n.t('account:guestData.notes', { count: noteCount }),
     pitch.trim() && i18n.t('account:guestData.pitch'),
-  ];
-  return parts.filter(Boolean).join(', ');
+  ].filter(Boolean);
+  if (parts.length < 2) return parts.join('');
+  return i18n.t('account:guestData.list', {
+    first: parts.slice(0, -1).join(', '),
+    last: parts.at(-1),
+  });
 }
 
 /** Returns what signing out would delete for good, or an empty string when nothing. */
