@@ -4,6 +4,7 @@ import { getField } from './support/account';
 import { expect, getButton, getVisibleText, test as baseTest } from './support/app';
 import {
   buildCsvFile,
+  confirmDialog,
   getRow,
   HANDSHAKE_EXPORT_PATH,
   openConsole,
@@ -22,10 +23,6 @@ const test = baseTest.extend({
 async function fetchDirectory(counselor, fair) {
   const response = await counselor.client.get(`/fairs/${fair.id}/employers`);
   return response.data;
-}
-
-async function confirmDialog(page, buttonName) {
-  await getButton(page.getByRole('alertdialog'), buttonName).tap();
 }
 
 test('a fair is edited in its own time zone', async ({ page, counselor, fair }) => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countPlacements } from '../utils/planBooths';
+import useAnnouncementsQuery from './useAnnouncementsQuery';
 import useFairBooths from './useFairBooths';
 import useFairSave from './useFairSave';
 import useFairSubscription from './useFairSubscription';
@@ -9,6 +10,7 @@ export default function useCounselorConsole(fairId) {
   const navigation = useNavigation();
   const { queries, directoryQuery, fair, booths } = useFairBooths(fairId);
   const reportQuery = useReportQuery(fairId);
+  const announcementsQuery = useAnnouncementsQuery(fairId);
   const saveMutation = useFairSave(fairId);
   useFairSubscription(fairId);
 
@@ -18,6 +20,7 @@ export default function useCounselorConsole(fairId) {
     reportQuery,
     fair,
     placements: countPlacements(booths),
+    lastAnnouncement: announcementsQuery.data?.[0],
     // The switch shows its requested value while that is being saved.
     isBookingEnabled: saveMutation.isPending
       ? saveMutation.variables.bookingEnabled
@@ -27,6 +30,6 @@ export default function useCounselorConsole(fairId) {
     },
     openScreen: (routeName) => navigation.navigate(routeName, { fairId }),
     refreshQueries: () =>
-      Promise.all([...queries, reportQuery].map((query) => query.refetch())),
+      Promise.all([...queries, reportQuery, announcementsQuery].map((query) => query.refetch())),
   };
 }

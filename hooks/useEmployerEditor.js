@@ -65,7 +65,7 @@ export default function useEmployerEditor(fairId, employer) {
   return {
     form,
     isNew: saved.employerId === undefined,
-    hasLogoFailed: form.submitError === logoMutation.error,
+    hasLogoFailed: logoMutation.isError && form.submitError === logoMutation.error,
     discardDialogProps,
     pickLogo,
     closeEditor,

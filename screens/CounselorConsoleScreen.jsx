@@ -13,7 +13,7 @@ import NextStepCallout from '../components/CounselorConsole/NextStepCallout';
 import ReportSummaryCard from '../components/FairReport/ReportSummaryCard';
 import { ROUTES } from '../constants/routes';
 import useCounselorConsole from '../hooks/useCounselorConsole';
-import { formatShortDate } from '../utils/fairTime';
+import { formatFairDates } from '../utils/fairTime';
 import { joinDetails } from '../utils/text';
 
 const SUMMARY_HEIGHT = 174;
@@ -26,7 +26,7 @@ export default function CounselorConsoleScreen({ route }) {
   return (
     <ScreenLayout
       title={fair?.name ?? t('fairs:untitled')}
-      subtitle={fair && joinDetails([formatShortDate(fair.startsAt, fair.timezone), fair.venue])}
+      subtitle={fair && joinDetails([formatFairDates(fair), fair.venue])}
       headerAction={
         <IconButton
           icon="eye-outline"

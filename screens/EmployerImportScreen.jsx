@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   Callout,
   FileField,
   LoadingSkeleton,
@@ -34,18 +35,28 @@ export default function EmployerImportScreen({ route }) {
       action={previewError.isRetryable ? retryAction : undefined}
     />
   );
-  const importFooter = (
-    <ImportFooter
-      report={report}
-      disabledReason={employerImport.disabledReason}
-      error={employerImport.importError}
-      isImporting={employerImport.isImporting}
-      onImport={employerImport.startImport}
-    />
-  );
+
+  function renderFooter() {
+    if (!report) {
+      return (
+        <Button label={t('choose')} isLoading={isReadingFile} onPress={employerImport.chooseFile} />
+      );
+    }
+    // The report on screen predates the latest settings, so it must not be imported.
+    if (previewError) return previewErrorCallout;
+    return (
+      <ImportFooter
+        report={report}
+        disabledReason={employerImport.disabledReason}
+        error={employerImport.importError}
+        isImporting={employerImport.isImporting}
+        onImport={employerImport.startImport}
+      />
+    );
+  }
 
   return (
-    <ScreenLayout title={t('title')} footer={report && (previewErrorCallout ?? importFooter)}>
+    <ScreenLayout title={t('title')} footer={renderFooter()}>
       <ScrollContent>
         <FileField
           icon="grid-outline"

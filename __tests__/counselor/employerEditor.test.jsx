@@ -81,6 +81,7 @@ describe('a new employer', () => {
     await pressButton('Add to fair');
 
     expect(screen.getByText('This employer is already at this fair.')).toBeOnTheScreen();
+    expect(screen.getByText('Not saved yet. Check the marked fields.')).toBeOnTheScreen();
   });
 
   it('is added once when its first logo is refused', async () => {

@@ -129,6 +129,7 @@ describe('an existing fair', () => {
     await pressButton('Save changes');
 
     expect(fair.endsAt).toBe(getFairInstant('16:00', '2027-02-19'));
+    expect(screen.getByText('Feb 17 – Feb 19 · Alder Field House')).toBeOnTheScreen();
   });
 
   it('keeps its clock times when its zone changes', async () => {
@@ -147,6 +148,7 @@ describe('an existing fair', () => {
     await pressButton('Save changes');
 
     expect(screen.getByText('The fair has to end after it starts.')).toBeOnTheScreen();
+    expect(screen.getByText('Not saved yet. Check the marked fields.')).toBeOnTheScreen();
     expect(getRequestBodies('PATCH /fairs/:fairId')).toEqual([]);
   });
 

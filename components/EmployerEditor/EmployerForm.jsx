@@ -6,7 +6,7 @@ import {
   Button,
   Callout,
   ConfirmDialog,
-  ErrorCallout,
+  FormErrorCallout,
   ScreenLayout,
   ScrollContent,
   SectionTitle,
@@ -29,7 +29,7 @@ export default function EmployerForm({ fairId, employer }) {
       {hasLogoFailed ? (
         <Callout tone="error" title={t('logoFailed')} body={getErrorMessage(form.submitError)} />
       ) : (
-        <ErrorCallout error={form.submitError} />
+        <FormErrorCallout form={form} />
       )}
       <Button
         label={isNew ? t('create') : t('save')}

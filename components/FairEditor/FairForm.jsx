@@ -4,7 +4,7 @@ import useFairEditor from '../../hooks/useFairEditor';
 import {
   Button,
   ConfirmDialog,
-  ErrorCallout,
+  FormErrorCallout,
   RowGroup,
   ScreenLayout,
   ScrollContent,
@@ -23,7 +23,7 @@ export default function FairForm({ fair }) {
 
   const footer = (
     <>
-      <ErrorCallout error={form.submitError} />
+      <FormErrorCallout form={form} />
       <Button
         label={fair ? t('save') : t('create')}
         isLoading={form.isSubmitting}

@@ -83,6 +83,8 @@ test('reused employer with a long name and 300 majors', async ({ page, counselor
   await getButton(page, 'Create 2 codes').tap();
   await expect(getButton(page, 'Share all')).toBeVisible();
   await captureScreen(page, 'invite-codes');
+  await captureOffline(page, 'invite-codes');
+  for (const { id } of [earlierFair, fair]) await counselor.client.delete(`/fairs/${id}`);
 });
 
 test('import preview', async ({ page }) => {

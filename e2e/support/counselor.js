@@ -44,6 +44,10 @@ export async function pickDateTime(page, label, value) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+export async function confirmDialog(page, buttonName) {
+  await getButton(page.getByRole('alertdialog'), buttonName).tap();
+}
+
 export async function openConsole(page, counselor, fairName) {
   await openApp(page, '/', counselor);
   await getRow(page, fairName).tap();
