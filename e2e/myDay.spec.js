@@ -25,6 +25,11 @@ test.describe('favorite booths', () => {
     return getCenterPoint(page.getByTestId('drag-handle').nth(index));
   }
 
+  async function dragHandle(page, { fromIndex, toIndex }) {
+    const from = await getHandlePoint(page, fromIndex);
+    await dragTouch(page, from, await getHandlePoint(page, toIndex), DRAG_OPTIONS);
+  }
+
   async function fetchVisitOrder(employer) {
     const { data } = await student.client.put('/favorites', []);
     return data.records.find(({ employerId }) => employerId === employer.id).visitOrder;
@@ -43,16 +48,22 @@ test.describe('favorite booths', () => {
   });
 
   test('dragging a handle reorders the booths and syncs the order', async ({ page }) => {
-    await dragTouch(
-      page,
-      await getHandlePoint(page, 0),
-      await getHandlePoint(page, 2),
-      DRAG_OPTIONS,
-    );
+    await dragHandle(page, { fromIndex: 0, toIndex: 2 });
 
     await expect(getStop(page, 1)).toContainText('Firm B');
     await expect(getStop(page, 3)).toContainText('Firm A');
     await expect.poll(() => fetchVisitOrder(employers[0])).toBe(2);
+  });
+
+  test('dragging still works after the favorites change on another tab', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Employers' }).tap();
+    await getButton(page, 'Remove Firm A from favorites').tap();
+    await page.getByRole('tab', { name: 'My day' }).tap();
+    await getStop(page, 1).tap({ trial: true });
+
+    await dragHandle(page, { fromIndex: 2, toIndex: 0 });
+
+    await expect(getStop(page, 1)).toContainText('Firm D');
   });
 
   test('dragging a handle to the edge scrolls the list', async ({ page }) => {

@@ -93,8 +93,8 @@ describe('the appointments', () => {
 
     await scenario.openMyDay();
 
-    expect(getRow()).toHaveTextContent(/Conflicts with Corvane/);
-    expect(getRow('Corvane')).toHaveTextContent(/Conflicts with Halcyon Robotics/);
+    expect(getRow()).toHaveTextContent(/Conflicts with 11:10 AM/);
+    expect(getRow('Corvane')).toHaveTextContent(/Conflicts with 11:00 AM/);
   });
 
   it('show the attendance that the recruiter recorded', async () => {

@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import useNoteCountText from '../../hooks/useNoteCountText';
 import { getEndTime } from '../../utils/appointmentTime';
 import { isHeld } from '../../utils/bookingRules';
+import { formatTime } from '../../utils/fairTime';
 import { formatBooth, joinDetails } from '../../utils/text';
 import { Icon, ListRow, Tag, TimeColumn, WrapRow } from '../common';
 import ScheduleLogo from './ScheduleLogo';
@@ -49,7 +50,7 @@ export default function AppointmentRow({ appointment, timezone, now, onPress }) 
             <Tag
               tone="error"
               icon="alert-circle-outline"
-              label={t('conflict', { employerName: conflictingBooking.employerName })}
+              label={t('conflict', { time: formatTime(conflictingBooking.startsAt, timezone) })}
             />
           )}
         </WrapRow>
