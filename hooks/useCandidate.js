@@ -18,7 +18,7 @@ export default function useCandidate({ fairId, bookingId }) {
 
   return {
     ...useAttendance(fairId),
-    evaluation: useEvaluation(fairId, booking),
+    evaluation: useEvaluation({ fairId, bookingId, savedEvaluation: booking?.evaluation }),
     fairQuery,
     bookingsQuery,
     booking,

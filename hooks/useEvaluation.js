@@ -7,20 +7,21 @@ import { isSameEvaluation } from '../utils/candidates';
 import useApiMutation from './useApiMutation';
 import useDiscardGuard from './useDiscardGuard';
 import { useBookingUpdateOptions } from './useEmployerBookings';
+import useEvaluationDraft from './useEvaluationDraft';
 
 const EMPTY_EVALUATION = { rating: null, text: '' };
 
-/** Edits the rating and note of `booking`, which the whole team shares. */
-export default function useEvaluation(fairId, booking) {
+/** Edits the rating and note of a booking, which the whole team shares. */
+export default function useEvaluation({ fairId, bookingId, savedEvaluation }) {
   const { t } = useTranslation('recruiter', { keyPrefix: 'evaluation' });
   // `{ values, baseValues }`, where `baseValues` is the saved version that the edit started from.
-  const [draft, setDraft] = useState(null);
+  const [draft, setDraft] = useEvaluationDraft(bookingId);
   const [isReplaceDialogOpen, setIsReplaceDialogOpen] = useState(false);
   const mutationOptions = useBookingUpdateOptions(fairId, () => t('saved'));
   // A toast's retry would save the values of the failed request over later edits.
   const mutation = useApiMutation(saveEvaluation, { ...mutationOptions, showsErrorInline: true });
 
-  const savedValues = booking?.evaluation ?? EMPTY_EVALUATION;
+  const savedValues = savedEvaluation ?? EMPTY_EVALUATION;
   const values = draft?.values ?? savedValues;
   const isDirty = !isSameEvaluation(values, savedValues);
   const hasConflict = isDirty && !isSameEvaluation(draft.baseValues, savedValues);
@@ -28,7 +29,7 @@ export default function useEvaluation(fairId, booking) {
 
   function saveDraft() {
     setIsReplaceDialogOpen(false);
-    mutation.mutate({ bookingId: booking.id, ...values }, { onSuccess: () => setDraft(null) });
+    mutation.mutate({ bookingId, ...values }, { onSuccess: () => setDraft(null) });
   }
 
   return {
@@ -39,7 +40,13 @@ export default function useEvaluation(fairId, booking) {
     isSaving: mutation.isPending,
     saveError: mutation.error,
     conflictingValues: hasConflict ? savedValues : undefined,
-    discardDialogProps,
+    discardDialogProps: {
+      ...discardDialogProps,
+      onConfirm() {
+        setDraft(null);
+        discardDialogProps.onConfirm();
+      },
+    },
     replaceDialogProps: {
       visible: isReplaceDialogOpen,
       title: t('replaceTitle'),
@@ -53,7 +60,9 @@ export default function useEvaluation(fairId, booking) {
     changeValues(changes) {
       mutation.reset();
       const baseValues = isDirty ? draft.baseValues : savedValues;
-      setDraft({ values: { ...values, ...changes }, baseValues });
+      const { rating, text } = { ...values, ...changes };
+      const isReverted = rating === savedValues.rating && text === savedValues.text;
+      setDraft(isReverted ? null : { values: { rating, text }, baseValues });
     },
 
     requestSave() {

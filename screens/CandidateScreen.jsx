@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import DisabledReason from '../components/Booking/DisabledReason';
-import BookingActions from '../components/Candidate/BookingActions';
-import CandidateCard from '../components/Candidate/CandidateCard';
-import EvaluationSection from '../components/Candidate/EvaluationSection';
+import CandidateDetails from '../components/Candidate/CandidateDetails';
 import {
   Button,
   ConfirmDialog,
@@ -16,7 +14,6 @@ import {
 } from '../components/common';
 import useCandidate from '../hooks/useCandidate';
 import useIsOnline from '../hooks/useIsOnline';
-import { isHeld } from '../utils/bookingRules';
 
 export default function CandidateScreen({ route }) {
   const { t } = useTranslation('recruiter');
@@ -52,13 +49,7 @@ export default function CandidateScreen({ route }) {
         <ScrollContent onRefresh={bookingsQuery.refetch}>
           <StaleDataCallout query={bookingsQuery} timezone={fair?.timezone} />
           {booking ? (
-            <>
-              <CandidateCard fair={fair} booking={booking} />
-              {isHeld(booking) && <BookingActions candidate={candidate} />}
-              {booking.studentId !== null && (
-                <EvaluationSection employerName={booking.employerName} evaluation={evaluation} />
-              )}
-            </>
+            <CandidateDetails candidate={candidate} />
           ) : (
             <EmptyView
               icon="person-outline"

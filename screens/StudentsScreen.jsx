@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import DisabledReason from '../components/Booking/DisabledReason';
 import {
   EmptyView,
   LoadingSkeleton,
@@ -10,6 +11,7 @@ import LinkedBookingRow from '../components/Students/LinkedBookingRow';
 import PagedList from '../components/Students/PagedList';
 import StudentRow from '../components/Students/StudentRow';
 import StudentsToolbar from '../components/Students/StudentsToolbar';
+import useIsOnline from '../hooks/useIsOnline';
 import useStudents from '../hooks/useStudents';
 
 export default function StudentsScreen({ route }) {
@@ -17,6 +19,7 @@ export default function StudentsScreen({ route }) {
   const students = useStudents(route.params.fairId);
   const { fairQuery, listQuery, resumeViewer, view, search, setSearchText, openStudent } = students;
   const fair = fairQuery.data;
+  const footer = !useIsOnline() && <DisabledReason text={t('offline')} />;
 
   const emptyView = search ? (
     <NoMatchView onClear={() => setSearchText('')} />
@@ -40,7 +43,7 @@ export default function StudentsScreen({ route }) {
     );
 
   return (
-    <ScreenLayout title={t('title')} subtitle={fair?.name}>
+    <ScreenLayout title={t('title')} subtitle={fair?.name} footer={footer}>
       <StudentsToolbar
         view={view}
         searchText={students.searchText}

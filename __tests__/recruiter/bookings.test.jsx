@@ -9,10 +9,10 @@ import {
 } from '../../test/interactions';
 import { createRecruiterScenario, TWO_DAY_HOURS } from '../../test/recruiterScenario';
 
-let api, database, fair, employer, teammate, addSlot, addBooking, openConsole;
+let api, database, fair, employer, recruiter, teammate, addSlot, addBooking, openConsole;
 
 beforeEach(() => {
-  ({ api, database, fair, employer, teammate, addSlot, addBooking, openConsole } =
+  ({ api, database, fair, employer, recruiter, teammate, addSlot, addBooking, openConsole } =
     createRecruiterScenario());
 });
 
@@ -55,6 +55,16 @@ describe('the list', () => {
     await openConsole();
 
     expect(getTexts(/^(Maya|Wei)$/)).toEqual(['Maya', 'Wei']);
+  });
+
+  it('shows a new booking without a manual refresh', async () => {
+    const { device } = await openConsole();
+    addBooking('Maya', addSlot('11:00'));
+
+    device.socketServer.publishToUser(recruiter, { type: 'bookings_changed' });
+    await advanceTime(3000);
+
+    expect(await screen.findByText('Maya')).toBeOnTheScreen();
   });
 
   it('omits cancelled bookings', async () => {

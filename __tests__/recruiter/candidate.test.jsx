@@ -7,7 +7,7 @@ import {
   pressDialogButton,
   pullToRefresh,
 } from '../../test/interactions';
-import { getFairInstant } from '../../test/records';
+import { getFairInstant, PASSWORD } from '../../test/records';
 import { createRecruiterScenario } from '../../test/recruiterScenario';
 
 const NOTE = 'Strong controls project.';
@@ -134,6 +134,30 @@ describe('the rating and note', () => {
 
     await pressButton('Back');
     await pressDialogButton('Keep editing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
+  });
+
+  it('are discarded once confirmed', async () => {
+    await openWithUnsavedNote();
+
+    await pressButton('Back');
+    await pressDialogButton('Discard');
+    await pressButton('Maya');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('survive an expired token', async () => {
+    await openWithUnsavedNote();
+    scenario.database.expireTokens();
+    await pressButton(SAVE_BUTTON_NAME);
+
+    await enterText('Email', scenario.recruiter.email);
+    await enterText('Password', PASSWORD);
+    await pressButton('Sign in');
+    await pressButton(scenario.fair.name);
+    await pressButton('Maya');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
   });

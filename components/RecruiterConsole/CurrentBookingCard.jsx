@@ -71,8 +71,8 @@ export default function CurrentBookingCard({ booking, isFirst, schedule }) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 4 },
   heading: { rowGap: 0 },
-  // The résumé button moves under the name when it would leave the name less width than this.
-  student: { flex: 1, minWidth: '60%' },
-  resume: { paddingVertical: 8 },
+  // The name takes the spare width. If it would get under 60%, the button fills a line of its own.
+  student: { flex: 100, minWidth: '60%' },
+  resume: { flexGrow: 1, paddingVertical: 8 },
   following: { marginTop: CARD_GAP },
 });

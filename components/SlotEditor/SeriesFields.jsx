@@ -40,7 +40,7 @@ export default function SeriesFields({ form }) {
         {...getNumberProps('slotCount', 'gapMinutes')}
       />
       <TextField placeholder={t('optional')} {...getNumberProps('gapMinutes')} />
-      <View style={cellStyle}>
+      <View style={[cellStyle, styles.capacity]}>
         <Text variant="bodyMedium" color="onSurfaceVariant">
           {t('capacity')}
         </Text>
@@ -56,5 +56,7 @@ export default function SeriesFields({ form }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  cell: { flexGrow: 1, flexShrink: 1, gap: 6 },
+  cell: { flexGrow: 1, flexShrink: 1 },
+  // Centers the control on the taller text field beside it.
+  capacity: { gap: 8 },
 });

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
 import { InitialsAvatar, ListRow, Tag, WrapRow } from '../common';
 import ResumeButton from '../Resume/ResumeButton';
 
 export default function StudentRow({ student, resumeViewer, onPress }) {
   const { t } = useTranslation('report');
+  const isNarrowScreen = useIsNarrowScreen();
   const { displayName, email, resume, bookingCount } = student;
 
   return (
     <ListRow
-      leading={<InitialsAvatar name={displayName} />}
+      leading={!isNarrowScreen && <InitialsAvatar name={displayName} />}
       title={displayName}
       subtitle={email}
       action={

@@ -65,7 +65,7 @@ test('students', async ({ page }) => {
   await expect(getVisibleText(page, /^(Booked|Attended)$/).first()).toBeVisible();
   await captureScreen(page, 'students-bookings');
 
-  await page.getByRole('searchbox').fill('veterinary');
+  await page.getByRole('searchbox').fill('xylophone');
   await expect(getVisibleText(page, 'No matches')).toBeVisible();
   await captureScreen(page, 'students-no-match');
 });
