@@ -66,7 +66,7 @@ export default function useInbox(fairId) {
   return {
     user,
     fairId,
-    fair: fairsById.get(fairId),
+    timezone: fairsById.get(fairId ?? entries[0]?.fairId)?.timezone,
     // A signed-in user's own notifications open even if the fair's announcements do not load.
     requiredQueries: queries.slice(0, 1),
     notificationsQuery,

@@ -42,7 +42,7 @@ export default function InboxList({ inbox }) {
   const header = (
     <View style={styles.header}>
       {mainQuery && !mainQuery.isFetchNextPageError && (
-        <StaleDataCallout query={mainQuery} timezone={inbox.fair?.timezone} />
+        <StaleDataCallout query={mainQuery} timezone={inbox.timezone} />
       )}
       {inbox.areAnnouncementsMissing && (
         <Callout

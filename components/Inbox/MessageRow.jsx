@@ -13,7 +13,12 @@ export default function MessageRow({ kind, title, body, details, isNew = false, 
     <Container style={styles.row} {...(onPress && { onPress })}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="titleMedium">{title}</Text>
+        <View style={styles.heading}>
+          <Text variant="titleMedium" style={styles.title}>
+            {title}
+          </Text>
+          {onPress && <Icon name="chevron-forward" size={16} color="onSurfaceMuted" />}
+        </View>
         <Text variant="bodyMedium" color="onSurfaceVariant">
           {body}
         </Text>
@@ -24,11 +29,6 @@ export default function MessageRow({ kind, title, body, details, isNew = false, 
           </Text>
         </View>
       </View>
-      {onPress && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-forward" size={16} color="onSurfaceMuted" />
-        </View>
-      )}
     </Container>
   );
 }
@@ -36,7 +36,8 @@ export default function MessageRow({ kind, title, body, details, isNew = false, 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingVertical: 14 },
   texts: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1, minWidth: 0 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 4 },
   details: { flexShrink: 1 },
-  chevron: { marginTop: 2, marginLeft: -4 },
 });
