@@ -182,7 +182,9 @@ describe('Show on map', () => {
   });
 
   it('explains an employer that was withdrawn', async () => {
-    await openPlan({ query: '?employerId=withdrawn' });
+    const withdrawnEmployer = api.database.directoriesByFairId[fair.id].pop();
+
+    await openPlan({ query: `?employerId=${withdrawnEmployer.id}` });
 
     expect(screen.getByText('That employer is no longer attending')).toBeOnTheScreen();
   });

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 8,
+    paddingLeft: 7,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
   },

@@ -6,7 +6,7 @@ import { WrapRow } from '../common';
 import CompactField from './CompactField';
 import PanelMessage from './PanelMessage';
 
-const MIN_WIDTHS = { x: 44, y: 44, w: 36, h: 36 };
+const MIN_WIDTHS = { x: 43, y: 43, w: 34, h: 34 };
 
 /** Takes the options of useCoordinateFields. */
 export default function CoordinateFields(options) {

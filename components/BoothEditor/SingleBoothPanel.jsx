@@ -25,10 +25,12 @@ export default function SingleBoothPanel({ tool, planSize }) {
     ? { icon: 'trash-outline', label: t('single.remove'), onPress: removeBooth }
     : { icon: 'play-skip-forward-outline', label: t('single.skip'), onPress: skipBooth };
 
+  // A title of one line keeps the plan still while the counselor taps through the booths.
   return (
     <>
       <ListRow
         title={joinDetails([booth.code, formatEmployerNames(booth)])}
+        titleLineCount={1}
         subtitle={t(booth.rectangle ? 'single.moveHint' : 'single.placeHint')}
         leading={<EmployerLogo name={name} logoUrl={logoUrl} size={40} />}
         action={action.onPress && <IconButton isPlain color="onSurfaceVariant" {...action} />}

@@ -24,7 +24,8 @@ test('floor plan', async ({ page }) => {
   await captureScreen(page, 'floor-plan-list');
 
   await getButton(page, /Booth A05/).tap();
-  await getButton(page, 'Show the whole plan').tap();
+  await expect(page.getByTestId('booth-selected')).toBeVisible();
+  await expect(page.getByTestId('plan-viewport').getByText('F01')).not.toBeInViewport();
   await captureScreen(page, 'floor-plan-card');
   await captureOffline(page, 'floor-plan');
 });
@@ -89,6 +90,7 @@ test('booth editor with a block', async ({ page, counselor }) => {
   await tapPlan(page, 500, 500);
   await expect(getButton(page, 'Place block')).toBeEnabled();
   await getButton(page, 'Zoom in').tap();
+  await expect(getPlan(page).getByText('A20')).toBeVisible();
   await captureScreen(page, 'booth-editor-block');
 
   await getButton(page, 'Numbering').tap();

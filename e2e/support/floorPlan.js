@@ -17,11 +17,15 @@ export function getPlan(page) {
   return page.getByRole('img', { name: /^Floor plan with/ });
 }
 
-/** Converts plan pixels of a `createFairWithPlan` fair to viewport coordinates. */
-export async function getPlanPoint(page, x, y) {
+export async function waitUntilPlanIsStable(page) {
   const plan = await getPlan(page).elementHandle();
   await plan.waitForElementState('stable');
-  const box = await plan.boundingBox();
+}
+
+/** Converts plan pixels of a `createFairWithPlan` fair to viewport coordinates. */
+export async function getPlanPoint(page, x, y) {
+  await waitUntilPlanIsStable(page);
+  const box = await getPlan(page).boundingBox();
   return { x: box.x + (x * box.width) / PLAN_SIDE, y: box.y + (y * box.height) / PLAN_SIDE };
 }
 
