@@ -13,6 +13,7 @@ import { createFakeApi } from '../../test/api.fake';
 import { createFakeDevice } from '../../test/device.fake';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
