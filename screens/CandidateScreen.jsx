@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import DisabledReason from '../components/Booking/DisabledReason';
 import CandidateDetails from '../components/Candidate/CandidateDetails';
 import {
   Button,
   ConfirmDialog,
+  DisabledReason,
   EmptyView,
   ErrorCallout,
   LoadingSkeleton,

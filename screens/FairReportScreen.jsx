@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import DisabledReason from '../components/Booking/DisabledReason';
 import {
   Button,
   CardSegment,
+  DisabledReason,
   EmployerLogo,
   ListRow,
   LoadingSkeleton,

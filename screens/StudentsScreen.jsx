@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import DisabledReason from '../components/Booking/DisabledReason';
 import {
+  DisabledReason,
   EmptyView,
   LoadingSkeleton,
   NoMatchView,

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import useAnnouncementComposer from '../../hooks/useAnnouncementComposer';
 import useIsOnline from '../../hooks/useIsOnline';
-import DisabledReason from '../Booking/DisabledReason';
-import { Button, ConfirmDialog, ErrorCallout, SurfaceCard, TextField } from '../common';
+import {
+  Button,
+  ConfirmDialog,
+  DisabledReason,
+  ErrorCallout,
+  SurfaceCard,
+  TextField,
+} from '../common';
 
 export default function AnnouncementComposer({ fairId }) {
   const { t } = useTranslation('inbox', { keyPrefix: 'announcements' });

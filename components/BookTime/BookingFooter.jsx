@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useIsOnline from '../../hooks/useIsOnline';
-import DisabledReason from '../Booking/DisabledReason';
-import { Button, ErrorCallout } from '../common';
+import { Button, DisabledReason, ErrorCallout } from '../common';
 
 /** A booking step's button, under its `error`. It is disabled offline, with the reason. */
 export default function BookingFooter({ error, disabled = false, ...buttonProps }) {

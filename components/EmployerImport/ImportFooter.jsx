@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { countChangedEmployers } from '../../utils/importPreview';
-import DisabledReason from '../Booking/DisabledReason';
-import { Button, ErrorCallout } from '../common';
+import { Button, DisabledReason, ErrorCallout } from '../common';
 
 export default function ImportFooter({ report, disabledReason, error, isImporting, onImport }) {
   const { t } = useTranslation('employerImport');

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useFairNavigation from '../../hooks/useFairNavigation';
 import { isOnFloorPlan } from '../../utils/daySchedule';
 import AppointmentSummary from '../Booking/AppointmentSummary';
-import DisabledReason from '../Booking/DisabledReason';
-import { Button, ButtonRow, Sheet } from '../common';
+import { Button, ButtonRow, DisabledReason, Sheet } from '../common';
 
 export default function AppointmentSheet({
   visible,

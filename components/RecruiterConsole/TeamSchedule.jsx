@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useTeamSchedule from '../../hooks/useTeamSchedule';
-import DisabledReason from '../Booking/DisabledReason';
-import { Button, ConfirmDialog, ScreenLayout, VirtualList } from '../common';
+import { Button, ConfirmDialog, DisabledReason, ScreenLayout, VirtualList } from '../common';
 import ExportButton from './ExportButton';
 import ScheduleHeader from './ScheduleHeader';
 import ScheduleItem from './ScheduleItem';

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import useIsOnline from '../../hooks/useIsOnline';
 import useSlotEditor from '../../hooks/useSlotEditor';
 import { formatFairSchedule, isMultiDayFair } from '../../utils/fairTime';
-import DisabledReason from '../Booking/DisabledReason';
 import {
   Button,
   ConfirmDialog,
   DateTimeField,
+  DisabledReason,
   ErrorCallout,
   ScreenLayout,
   ScrollContent,

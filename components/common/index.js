@@ -7,6 +7,7 @@ export { default as ChoiceRow } from './ChoiceRow';
 export { default as ChoiceSheet } from './ChoiceSheet';
 export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as DateTimeField } from './DateTimeField';
+export { default as DisabledReason } from './DisabledReason';
 export { default as EmployerLogo } from './EmployerLogo';
 export { default as EmptyView } from './EmptyView';
 export { default as ErrorCallout } from './ErrorCallout';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Text } from '../common';
+import Text from './Text';
 
 /** Says why the buttons below it are disabled. */
 export default function DisabledReason({ text }) {
