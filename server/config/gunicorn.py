@@ -15,6 +15,9 @@ threads = 4
 worker_connections = 2000
 # A replacement worker is forked with Django already loaded.
 preload_app = True
+# glibc returns every freed block over 32 MB to the system. With Pillow's default of 16 MB, each
+# thread that encoded a large image would keep about 90 MB.
+raw_env = ["PILLOW_BLOCK_SIZE=64m"]
 
 # Longer than nginx's 60 s, so that the proxy never reuses a connection that gunicorn is closing.
 keepalive = 75

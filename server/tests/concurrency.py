@@ -18,3 +18,9 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(call_function, functions))
+
+
+def is_blocking_another_transaction():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+        return cursor.rowcount > 0

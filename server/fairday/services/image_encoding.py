@@ -65,18 +65,27 @@ def encode_image(file: File[bytes], *, max_side: int, background: str | None) ->
 
 def decode_image(file: File[bytes], max_side: int) -> tuple[Image.Image, tuple[int, int]]:
     """Return the upright, downscaled RGB or RGBA image, and its upright size in `file`."""
-    source = Image.open(file, formats=ACCEPTED_FORMATS)
-    width, height = source.size
+    # A full-size copy takes up to 200 MB, so each step rebinds `image` to free the previous one.
+    image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
+    width, height = image.size
     validate_dimensions(width, height)
 
     scale = min(1, max_side / max(width, height))
-    target_size = (max(1, round(width * scale)), max(1, round(height * scale)))
+    target_width, target_height = max(1, round(width * scale)), max(1, round(height * scale))
     # Lets the JPEG decoder skip the resolution that downscaling would discard.
-    source.draft(None, target_size)
-    image = convert_for_resampling(source)
-    image = image.resize(target_size, Image.Resampling.LANCZOS, reducing_gap=3)
+    image.draft(None, (target_width, target_height))
+    image.load()
+    orientation = read_orientation(image)
 
-    orientation = read_orientation(source)
+    image = convert_for_resampling(image)
+    # A single `resize` also premultiplies alpha and scales each axis, but keeps all those copies.
+    if image.mode == "RGBA":
+        image = image.convert("RGBa")
+    for size in ((target_width, image.height), (target_width, target_height)):
+        image = image.resize(size, Image.Resampling.LANCZOS, reducing_gap=3)
+    if image.mode == "RGBa":
+        image = image.convert("RGBA")
+
     if orientation in TRANSPOSE_BY_ORIENTATION:
         image = image.transpose(TRANSPOSE_BY_ORIENTATION[orientation])
     if orientation in AXIS_SWAPPING_ORIENTATIONS:

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile, File
 from django.core.files.storage import default_storage
-from django.db import transaction
+from django.db import connection, transaction
 
 from fairday.errors import NotFoundError
 from fairday.models.employers import Employer
@@ -20,11 +20,13 @@ from fairday.services.stored_files import delete_file_on_commit
 # The largest texture that every phone's GPU accepts.
 MAX_FLOOR_PLAN_SIDE = 4096
 MAX_LOGO_SIDE = 512
+# The key of a PostgreSQL advisory lock.
+ENCODING_LOCK_KEY = 1
 
 
 def replace_floor_plan(*, fair_id: UUID, file: File[bytes]) -> None:
     # Dark lines on a transparent plan would be invisible in the dark theme.
-    image = encode_image(file, max_side=MAX_FLOOR_PLAN_SIDE, background="white")
+    image = encode_image_exclusively(file, max_side=MAX_FLOOR_PLAN_SIDE, background="white")
     with transaction.atomic(), store_image(image) as file_name:
         fair = lock_fair(fair_id)
         rescale_booths(fair, new_plan_width=image.source_width, new_plan_height=image.source_height)
@@ -37,13 +39,23 @@ def replace_floor_plan(*, fair_id: UUID, file: File[bytes]) -> None:
 
 
 def replace_logo(*, employer: Employer, file: File[bytes]) -> Employer:
-    image = encode_image(file, max_side=MAX_LOGO_SIDE, background=None)
+    image = encode_image_exclusively(file, max_side=MAX_LOGO_SIDE, background=None)
     with transaction.atomic(), store_image(image) as file_name:
         lock_school_fairs(employer.school_id)
         employer.refresh_from_db()
         delete_file_on_commit(str(employer.logo))
         update_employer(employer, {"logo": file_name})
     return employer
+
+
+@transaction.atomic
+def encode_image_exclusively(
+    file: File[bytes], *, max_side: int, background: str | None
+) -> EncodedImage:
+    """Encode one image at a time across all processes, because each can take 600 MB."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(%s)", [ENCODING_LOCK_KEY])
+    return encode_image(file, max_side=max_side, background=background)
 
 
 @contextmanager

@@ -3,25 +3,20 @@
 from datetime import timedelta
 
 import pytest
-from django.db import connection, transaction
+from django.db import transaction
 
 from fairday.models.accounts import User
 from fairday.models.notifications import Notification
 from fairday.services.locks import lock_user
 from fairday.services.notifications import queue_email
 from fairday.tasks import send_due_reminders, send_outbox_messages
+from tests.concurrency import is_blocking_another_transaction
 from tests.notifications.helpers import notify_user, start_in_thread
 from tests.polling import wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 TIMEOUT_SECONDS = 10
-
-
-def is_blocking_another_transaction():
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-        return cursor.rowcount > 0
 
 
 def test_concurrent_reminder_runs_queue_one_reminder(booking, time_machine):
