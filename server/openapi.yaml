@@ -316,7 +316,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/EvaluationRequest'
+              $ref: '#/components/schemas/EvaluationInputRequest'
         required: true
       security:
       - tokenAuth: []
@@ -529,11 +529,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/FairInputRequest'
+              $ref: '#/components/schemas/FairCreationRequest'
         required: true
       security:
       - tokenAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Fair'
+          description: ''
         '201':
           content:
             application/json:
@@ -696,11 +702,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/AnnouncementRequest'
+              $ref: '#/components/schemas/AnnouncementInputRequest'
         required: true
       security:
       - tokenAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
         '201':
           content:
             application/json:
@@ -2093,9 +2105,13 @@ components:
       - fairId
       - id
       - title
-    AnnouncementRequest:
+    AnnouncementInputRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+          description: 'Makes a retry safe: a repeated id notifies nobody again.'
         title:
           type: string
           minLength: 1
@@ -2162,6 +2178,10 @@ components:
           type: string
         timezone:
           type: string
+        utcOffset:
+          type: string
+          readOnly: true
+          description: The offset of timezone at startsAt.
         employerId:
           type: string
           format: uuid
@@ -2201,6 +2221,7 @@ components:
       - studentId
       - studentName
       - timezone
+      - utcOffset
     BookingState:
       enum:
       - booked
@@ -2254,6 +2275,10 @@ components:
           type: string
         timezone:
           type: string
+        utcOffset:
+          type: string
+          readOnly: true
+          description: The offset of timezone at startsAt.
         employerId:
           type: string
           format: uuid
@@ -2298,6 +2323,7 @@ components:
       - studentId
       - studentName
       - timezone
+      - utcOffset
     Booth:
       type: object
       properties:
@@ -2618,6 +2644,25 @@ components:
       required:
       - rating
       - text
+    EvaluationInputRequest:
+      type: object
+      properties:
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        text:
+          type: string
+          maxLength: 2000
+        expectedEvaluation:
+          allOf:
+          - $ref: '#/components/schemas/EvaluationRequest'
+          description: The version that the caller edited; a null rating and an empty
+            text for none. If another version is stored, the answer is 409 evaluation_changed.
+      required:
+      - rating
+      - text
     EvaluationRequest:
       type: object
       properties:
@@ -2664,6 +2709,11 @@ components:
         timezoneAbbreviation:
           type: string
           readOnly: true
+        utcOffset:
+          type: string
+          readOnly: true
+          description: The offset at startsAt, for a client whose zone database lacks
+            timezone.
         bookingEnabled:
           type: boolean
           readOnly: true
@@ -2699,10 +2749,15 @@ components:
       - timezone
       - timezoneAbbreviation
       - updatedAt
+      - utcOffset
       - venue
-    FairInputRequest:
+    FairCreationRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+          description: 'Makes a retry safe: a repeated id updates that fair.'
         name:
           type: string
           minLength: 1

@@ -19,3 +19,9 @@ def format_local_time(instant: datetime, timezone_name: str) -> str:
 def format_local_date(instant: datetime, timezone_name: str) -> str:
     """Return a string such as "Tuesday, February 9"."""
     return dateformat.format(to_local_time(instant, timezone_name), "l, F j")
+
+
+def format_utc_offset(instant: datetime, timezone_name: str) -> str:
+    """Return a string such as "-05:00"."""
+    offset = to_local_time(instant, timezone_name).strftime("%z")
+    return f"{offset[:3]}:{offset[3:5]}"

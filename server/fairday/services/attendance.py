@@ -1,5 +1,7 @@
 """What a recruiter records about a booking."""
 
+from typing import Any
+
 from django.db import transaction
 
 from fairday.errors import ConflictError
@@ -30,15 +32,33 @@ def record_attendance(*, booking: Booking, state: str) -> Booking:
 
 
 @transaction.atomic
-def save_evaluation(*, booking: Booking, rating: int | None, text: str) -> Booking:
+def save_evaluation(
+    *,
+    booking: Booking,
+    rating: int | None,
+    text: str,
+    expected_evaluation: dict[str, Any] | None = None,
+) -> Booking:
     if booking.student_id is None:
         raise ConflictError(
             "student_deleted", f"the student account of booking {booking.id} is deleted"
         )
     # Account deletion removes evaluations under the same lock, so none can outlive the account.
     lock_user(booking.student_id)
-    Evaluation.objects.update_or_create(booking=booking, defaults={"rating": rating, "text": text})
+    values = {"rating": rating, "text": text}
+    # A retry after a lost response finds its own `values`, which is no conflict.
+    if expected_evaluation and get_evaluation_values(booking) not in (expected_evaluation, values):
+        raise ConflictError(
+            "evaluation_changed",
+            f"the evaluation of booking {booking.id} differs from expectedEvaluation",
+        )
+    Evaluation.objects.update_or_create(booking=booking, defaults=values)
     booking = get_detailed_booking(booking.id)
     # The student gets no event, since it would reveal that an evaluation was written.
     publish_employer_bookings_changed(booking.slot.fair_employer.employer_id)
     return booking
+
+
+def get_evaluation_values(booking: Booking) -> dict[str, Any]:
+    evaluation = Evaluation.objects.filter(booking=booking).first() or Evaluation()
+    return {"rating": evaluation.rating, "text": evaluation.text}

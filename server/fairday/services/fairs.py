@@ -16,11 +16,16 @@ from fairday.services.model_fields import assign_fields
 from fairday.services.revisions import increment_fair_revisions
 
 
-def create_fair(*, counselor: User, values: dict[str, Any]) -> Fair:
-    fair = Fair(school_id=counselor.school_id, **values)
-    validate_ends_after_start(fair)
-    fair.save()
-    return fair
+def create_fair(*, counselor: User, fair_id: UUID, values: dict[str, Any]) -> bool:
+    """Return False for a retry, which applies `values` to the fair that the first call created."""
+    validate_ends_after_start(Fair(**values))
+    defaults = values | {"school_id": counselor.school_id}
+    fair, is_created = Fair.objects.get_or_create(id=fair_id, defaults=defaults)
+    if fair.school_id != counselor.school_id or fair.deleted_at:
+        raise ConflictError("id_taken", f"id {fair_id} belongs to another fair")
+    if not is_created:
+        update_fair(fair_id=fair_id, values=values)
+    return is_created
 
 
 @transaction.atomic

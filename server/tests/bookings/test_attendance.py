@@ -13,6 +13,8 @@ from tests.clients import create_client
 from tests.factories import RecruiterFactory
 from tests.responses import get_outcome
 
+NO_EVALUATION = {"rating": None, "text": ""}
+
 
 @pytest.mark.parametrize("state", ["attended", "noShow"])
 def test_recruiter_records_attendance_from_the_start(recruiter_client, started_booking, state):
@@ -73,6 +75,32 @@ def test_second_evaluation_replaces_the_first(recruiter_client, booking):
     response = put_evaluation(recruiter_client, booking, rating=None, text="")
 
     assert response.json()["evaluation"] == {"rating": None, "text": ""}
+
+
+def test_outdated_expected_evaluation_keeps_the_stored_one(recruiter_client, booking):
+    stored_evaluation = put_evaluation(recruiter_client, booking).json()["evaluation"]
+
+    response = put_evaluation(recruiter_client, booking, rating=1, expectedEvaluation=NO_EVALUATION)
+
+    assert get_outcome(response) == (409, "evaluation_changed")
+    assert recruiter_client.get("/bookings").json()["results"][0]["evaluation"] == stored_evaluation
+
+
+def test_current_expected_evaluation_is_replaced(recruiter_client, booking):
+    evaluation = put_evaluation(recruiter_client, booking).json()["evaluation"]
+
+    response = put_evaluation(recruiter_client, booking, rating=1, expectedEvaluation=evaluation)
+
+    assert response.json()["evaluation"]["rating"] == 1
+
+
+def test_repeated_request_with_expected_evaluation_succeeds(recruiter_client, booking):
+    responses = [
+        put_evaluation(recruiter_client, booking, expectedEvaluation=NO_EVALUATION)
+        for _ in range(2)
+    ]
+
+    assert [response.status_code for response in responses] == [200, 200]
 
 
 def test_missing_evaluation_is_null(recruiter_client, booking):

@@ -1,6 +1,7 @@
 import json
 from datetime import timedelta
 from uuid import uuid4
+from zoneinfo import ZoneInfo
 
 import pytest
 from django.utils import timezone
@@ -41,6 +42,7 @@ def test_booking_answers_with_its_details(
         "fairId": str(fair.id),
         "fairName": fair.name,
         "timezone": "America/Detroit",
+        "utcOffset": slot.starts_at.astimezone(ZoneInfo("America/Detroit")).isoformat()[-6:],
         "employerId": str(recruiter.employer.id),
         "employerName": recruiter.employer.name,
         "boothCode": slot.fair_employer.booth_code,

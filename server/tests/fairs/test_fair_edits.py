@@ -1,5 +1,6 @@
 import json
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
@@ -29,6 +30,36 @@ def test_created_fair_belongs_to_the_school_of_the_counselor(counselor_client, s
     response = counselor_client.post("/fairs", {**NEW_FAIR, "schoolId": FairFactory().school_id})
 
     assert response.json()["schoolId"] == str(school.id)
+
+
+def test_repeated_id_creates_one_fair(counselor_client, guest_client):
+    body = {**NEW_FAIR, "id": str(uuid4())}
+
+    statuses = [counselor_client.post("/fairs", body).status_code for _ in range(2)]
+
+    assert statuses == [201, 200]
+    assert [fair["id"] for fair in guest_client.get("/fairs").json()] == [body["id"]]
+
+
+def test_repeated_id_applies_the_values_edited_before_the_retry(counselor_client):
+    body = {**NEW_FAIR, "id": uuid4()}
+    counselor_client.post("/fairs", body)
+
+    assert counselor_client.post("/fairs", {**body, "venue": "Gym"}).json()["venue"] == "Gym"
+
+
+def test_id_of_a_fair_of_another_school_is_refused(counselor_client):
+    response = counselor_client.post("/fairs", {**NEW_FAIR, "id": FairFactory().id})
+
+    assert get_outcome(response) == (409, "id_taken")
+
+
+def test_id_of_a_deleted_fair_is_refused(counselor_client, school):
+    fair = FairFactory(school=school, deleted_at=timezone.now())
+
+    response = counselor_client.post("/fairs", {**NEW_FAIR, "id": fair.id})
+
+    assert get_outcome(response) == (409, "id_taken")
 
 
 def test_start_is_read_with_its_offset(counselor_client):

@@ -44,6 +44,7 @@ def test_detail_has_every_field(guest_client, school):
         "endsAt": "2040-02-09T21:00:00Z",
         "timezone": "America/Detroit",
         "timezoneAbbreviation": "EST",
+        "utcOffset": "-05:00",
         "bookingEnabled": True,
         "floorPlanUrl": None,
         "planWidth": None,
@@ -60,6 +61,15 @@ def test_timezone_abbreviation_is_that_of_the_start(guest_client, timezone_name,
     fair = FairFactory(starts_at=datetime(2040, 7, 1, tzinfo=UTC), timezone=timezone_name)
 
     assert guest_client.get(f"/fairs/{fair.id}").json()["timezoneAbbreviation"] == expected
+
+
+@pytest.mark.parametrize(
+    ("timezone_name", "expected"), [("Europe/Kyiv", "+03:00"), ("America/St_Johns", "-02:30")]
+)
+def test_utc_offset_is_that_of_the_start(guest_client, timezone_name, expected):
+    fair = FairFactory(starts_at=datetime(2040, 7, 1, tzinfo=UTC), timezone=timezone_name)
+
+    assert guest_client.get(f"/fairs/{fair.id}").json()["utcOffset"] == expected
 
 
 def test_employer_count_excludes_withdrawn_employers(guest_client, fair):

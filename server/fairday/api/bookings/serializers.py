@@ -3,6 +3,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from fairday.formatting import format_utc_offset
 from fairday.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_RATING
 from fairday.models.accounts import Role, User
 from fairday.models.bookings import Booking, BookingState
@@ -12,6 +13,16 @@ from fairday.selectors.resumes import get_readable_resumes
 class EvaluationSerializer(serializers.Serializer[Any]):
     rating = serializers.IntegerField(min_value=1, max_value=MAX_RATING, allow_null=True)
     text = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True)
+
+
+class EvaluationInputSerializer(EvaluationSerializer):
+    expected_evaluation = EvaluationSerializer(
+        required=False,
+        help_text=(
+            "The version that the caller edited; a null rating and an empty text for none. "
+            "If another version is stored, the answer is 409 evaluation_changed."
+        ),
+    )
 
 
 class BookingSerializer(serializers.Serializer[Booking]):
@@ -29,6 +40,7 @@ class BookingSerializer(serializers.Serializer[Booking]):
     fair_id = serializers.UUIDField(source="slot.fair_employer.fair_id")
     fair_name = serializers.CharField(source="slot.fair_employer.fair.name")
     timezone = serializers.CharField(source="slot.fair_employer.fair.timezone")
+    utc_offset = serializers.SerializerMethodField(help_text="The offset of timezone at startsAt.")
     employer_id = serializers.UUIDField(source="slot.fair_employer.employer_id")
     employer_name = serializers.CharField(source="slot.fair_employer.employer.name")
     booth_code = serializers.CharField(source="slot.fair_employer.booth_code")
@@ -38,6 +50,9 @@ class BookingSerializer(serializers.Serializer[Booking]):
     )
     starts_at = serializers.DateTimeField()
     minutes = serializers.IntegerField(source="slot.minutes")
+
+    def get_utc_offset(self, booking: Booking) -> str:
+        return format_utc_offset(booking.starts_at, booking.slot.fair_employer.fair.timezone)
 
 
 class BookingWithEvaluationSerializer(BookingSerializer):

@@ -16,7 +16,7 @@ from fairday.api.bookings.serializers import (
     BookingFilterSerializer,
     BookingSerializer,
     BookingWithEvaluationSerializer,
-    EvaluationSerializer,
+    EvaluationInputSerializer,
     SlotChoiceSerializer,
     serialize_booking,
     serialize_bookings,
@@ -114,11 +114,11 @@ class BookingAttendanceView(BaseView):
 class BookingEvaluationView(BaseView):
     permission_classes = [IsRecruiter]
 
-    @extend_schema(request=EvaluationSerializer, responses=BookingWithEvaluationSerializer)
+    @extend_schema(request=EvaluationInputSerializer, responses=BookingWithEvaluationSerializer)
     def put(self, request: Request, booking_id: UUID) -> Response:
         user = get_user(request)
         booking = get_object_or_404(get_visible_bookings(user), id=booking_id)
-        evaluation = validate_input(EvaluationSerializer(data=request.data))
+        evaluation = validate_input(EvaluationInputSerializer(data=request.data))
         return Response(serialize_booking(save_evaluation(booking=booking, **evaluation), user))
 
 

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from fairday.api.fairs.fields import FairTimeField, ImageUrlField, validate_timezone_name
-from fairday.formatting import to_local_time
+from fairday.formatting import format_utc_offset, to_local_time
 from fairday.models.fairs import Fair
 
 
@@ -11,6 +11,9 @@ class FairSerializer(serializers.ModelSerializer[Fair]):
     school_id = serializers.UUIDField()
     school_name = serializers.CharField(source="school.name")
     timezone_abbreviation = serializers.SerializerMethodField()
+    utc_offset = serializers.SerializerMethodField(
+        help_text="The offset at startsAt, for a client whose zone database lacks timezone."
+    )
     floor_plan_url = ImageUrlField(source="floor_plan", allow_null=True)
     employer_count = serializers.IntegerField()
 
@@ -26,6 +29,7 @@ class FairSerializer(serializers.ModelSerializer[Fair]):
             "ends_at",
             "timezone",
             "timezone_abbreviation",
+            "utc_offset",
             "booking_enabled",
             "floor_plan_url",
             "plan_width",
@@ -39,6 +43,9 @@ class FairSerializer(serializers.ModelSerializer[Fair]):
         # A zone without a customary abbreviation has a bare offset instead, such as "+04".
         return abbreviation if abbreviation.isalpha() else f"UTC{abbreviation}"
 
+    def get_utc_offset(self, fair: Fair) -> str:
+        return format_utc_offset(fair.starts_at, fair.timezone)
+
 
 class FairInputSerializer(serializers.ModelSerializer[Fair]):
     starts_at = FairTimeField()
@@ -48,6 +55,15 @@ class FairInputSerializer(serializers.ModelSerializer[Fair]):
     class Meta:
         model = Fair
         fields = ["name", "venue", "starts_at", "ends_at", "timezone", "booking_enabled"]
+
+
+class FairCreationSerializer(FairInputSerializer):
+    id = serializers.UUIDField(
+        required=False, help_text="Makes a retry safe: a repeated id updates that fair."
+    )
+
+    class Meta(FairInputSerializer.Meta):
+        fields = ["id", *FairInputSerializer.Meta.fields]
 
 
 class FairListQuerySerializer(serializers.Serializer[Any]):

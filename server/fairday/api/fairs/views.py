@@ -1,5 +1,5 @@
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
@@ -16,6 +16,7 @@ from rest_framework.response import Response
 from fairday.api.authentication import get_user
 from fairday.api.base import BaseView, validate_input
 from fairday.api.fairs.serializers import (
+    FairCreationSerializer,
     FairInputSerializer,
     FairListQuerySerializer,
     FairSerializer,
@@ -55,11 +56,15 @@ class FairListView(BaseView):
         fairs = annotate_fair_details(fairs).order_by("starts_at", "id")
         return Response(FairSerializer(fairs, many=True).data)
 
-    @extend_schema(request=FairInputSerializer, responses={201: FairSerializer})
+    @extend_schema(
+        request=FairCreationSerializer, responses={200: FairSerializer, 201: FairSerializer}
+    )
     def post(self, request: Request) -> Response:
-        values = validate_input(FairInputSerializer(data=request.data))
-        fair = create_fair(counselor=get_user(request), values=values)
-        return build_fair_response(fair.id, status.HTTP_201_CREATED)
+        values = validate_input(FairCreationSerializer(data=request.data))
+        fair_id = values.pop("id", uuid4())
+        is_created = create_fair(counselor=get_user(request), fair_id=fair_id, values=values)
+        status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
+        return build_fair_response(fair_id, status_code)
 
 
 class FairDetailView(BaseView):

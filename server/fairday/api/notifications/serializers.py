@@ -33,3 +33,13 @@ class AnnouncementSerializer(serializers.ModelSerializer[Announcement]):
         model = Announcement
         fields = ["id", "fair_id", "title", "body", "created_at"]
         read_only_fields = ["created_at"]
+
+
+class AnnouncementInputSerializer(serializers.ModelSerializer[Announcement]):
+    id = serializers.UUIDField(
+        required=False, help_text="Makes a retry safe: a repeated id notifies nobody again."
+    )
+
+    class Meta:
+        model = Announcement
+        fields = ["id", "title", "body"]

@@ -1,5 +1,5 @@
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from fairday.api.authentication import get_user
 from fairday.api.base import BaseView, validate_input
 from fairday.api.notifications.serializers import (
+    AnnouncementInputSerializer,
     AnnouncementSerializer,
     MarkNotificationsReadSerializer,
     NotificationSerializer,
@@ -62,9 +63,16 @@ class AnnouncementListView(BaseView):
         announcements = fair.announcements.order_by("-created_at")
         return Response(AnnouncementSerializer(announcements, many=True).data)
 
-    @extend_schema(request=AnnouncementSerializer, responses={201: AnnouncementSerializer})
+    @extend_schema(
+        request=AnnouncementInputSerializer,
+        responses={200: AnnouncementSerializer, 201: AnnouncementSerializer},
+    )
     def post(self, request: Request, fair_id: UUID) -> Response:
         fair = get_object_or_404(get_managed_fairs(get_user(request)), id=fair_id)
-        values = validate_input(AnnouncementSerializer(data=request.data))
-        announcement = create_announcement(fair=fair, **values)
-        return Response(AnnouncementSerializer(announcement).data, status=status.HTTP_201_CREATED)
+        values = validate_input(AnnouncementInputSerializer(data=request.data))
+        announcement_id = values.pop("id", uuid4())
+        announcement, is_created = create_announcement(
+            fair=fair, announcement_id=announcement_id, **values
+        )
+        status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
+        return Response(AnnouncementSerializer(announcement).data, status=status_code)
