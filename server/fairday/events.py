@@ -19,6 +19,11 @@ def get_group_name(scope: Literal["fair", "employer", "user", "device"], record_
     return f"{scope}.{record_id}"
 
 
+def get_slots_group_name(fair_id: UUID, employer_id: UUID) -> str:
+    """Slots have a group per employer, or each booking would reach every socket of the fair."""
+    return f"slots.{fair_id}.{employer_id}"
+
+
 def send_event(group_name: str, event: dict[str, str]) -> None:
     """Send `event` now, in the caller's thread, and raise if the channel layer is unreachable."""
     group_send = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
@@ -47,7 +52,7 @@ def publish_directory_changed(fair_id: UUID) -> None:
 
 def publish_slots_changed(fair_id: UUID, employer_id: UUID) -> None:
     event = {"type": "slots_changed", "fairId": str(fair_id), "employerId": str(employer_id)}
-    publish_event(get_group_name("fair", fair_id), event)
+    publish_event(get_slots_group_name(fair_id, employer_id), event)
 
 
 def publish_announcements_changed(fair_id: UUID) -> None:

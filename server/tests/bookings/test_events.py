@@ -27,8 +27,8 @@ def employer_event(employer):
 
 
 @pytest.fixture
-def slots_event(fair):
-    return f"fair.{fair.id}", "slots_changed"
+def slots_event(fair, employer):
+    return f"slots.{fair.id}.{employer.id}", "slots_changed"
 
 
 @pytest.fixture

@@ -6,11 +6,10 @@ from channels.layers import get_channel_layer
 from django.db import transaction
 
 from fairday import events
-from fairday.api.notifications.consumers import MAX_FAIR_SUBSCRIPTIONS
+from fairday.api.notifications.consumers import MAX_SUBSCRIPTIONS
 from tests.notifications.sockets import SocketClient
 
 FAIR_ID = str(uuid4())
-EMPLOYER_ID = str(uuid4())
 
 publish_directory_changed = database_sync_to_async(events.publish_directory_changed)
 
@@ -28,20 +27,19 @@ async def test_subscription_is_acknowledged(connect_socket):
 
 
 @pytest.mark.parametrize(
-    ("publish_event", "event_type", "fields"),
+    ("publish_event", "event_type"),
     [
-        (events.publish_directory_changed, "directory_changed", {}),
-        (events.publish_announcements_changed, "announcements_changed", {}),
-        (events.publish_slots_changed, "slots_changed", {"employerId": EMPLOYER_ID}),
+        (events.publish_directory_changed, "directory_changed"),
+        (events.publish_announcements_changed, "announcements_changed"),
     ],
 )
-async def test_guest_receives_fair_events(connect_socket, publish_event, event_type, fields):
+async def test_guest_receives_fair_events(connect_socket, publish_event, event_type):
     socket = await connect_socket()
     await socket.subscribe_to_fair(FAIR_ID)
 
-    await database_sync_to_async(publish_event)(FAIR_ID, *fields.values())
+    await database_sync_to_async(publish_event)(FAIR_ID)
 
-    assert await socket.receive_event() == {"type": event_type, "fairId": FAIR_ID, **fields}
+    assert await socket.receive_event() == {"type": event_type, "fairId": FAIR_ID}
 
 
 async def test_socket_receives_no_event_of_another_fair(connect_socket):
@@ -81,7 +79,7 @@ async def test_event_of_a_rolled_back_transaction_is_not_sent(connect_socket):
 async def test_subscription_count_is_bounded(connect_socket):
     socket = await connect_socket()
 
-    answers = [await socket.subscribe_to_fair(uuid4()) for _ in range(MAX_FAIR_SUBSCRIPTIONS + 1)]
+    answers = [await socket.subscribe_to_fair(uuid4()) for _ in range(MAX_SUBSCRIPTIONS + 1)]
 
     assert answers[-2]["type"] == "subscribed"
     assert answers[-1]["code"] == "subscription_limit_reached"
@@ -90,7 +88,7 @@ async def test_subscription_count_is_bounded(connect_socket):
 async def test_repeated_subscription_counts_once(connect_socket):
     socket = await connect_socket()
 
-    answers = [await socket.subscribe_to_fair(FAIR_ID) for _ in range(MAX_FAIR_SUBSCRIPTIONS + 1)]
+    answers = [await socket.subscribe_to_fair(FAIR_ID) for _ in range(MAX_SUBSCRIPTIONS + 1)]
 
     assert answers[-1]["type"] == "subscribed"
 

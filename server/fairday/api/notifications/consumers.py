@@ -3,19 +3,20 @@
 | Client message                              | Answer                                      |
 | ------------------------------------------- | ------------------------------------------- |
 | `{type: "authenticate", token}`, once       | `{type: "authenticated"}`, or close 4401    |
-| `{type: "subscribe", fairId}`               | `{type: "subscribed", fairId}`              |
-| `{type: "unsubscribe", fairId}`             | none                                        |
+| `{type: "subscribe", fairId, employerId?}`  | `{type: "subscribed", fairId, employerId?}` |
+| `{type: "unsubscribe", fairId, employerId?}`| none                                        |
 | `{type: "ping"}`                            | `{type: "pong"}`                            |
 | anything else                               | `{type: "error", code, message}`            |
 
-The server forwards the events of `fairday.events` and `fairday.push`.
+The server forwards the events of `fairday.events` and `fairday.push`. A subscription with
+`employerId` delivers only that employer's `slots_changed`; one without it delivers the fair's
+other events. Each is added and removed on its own.
 """
 
 import asyncio
 import logging
 from contextlib import suppress
 from typing import Any
-from uuid import UUID
 
 from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
@@ -24,9 +25,10 @@ from redis import RedisError
 
 from fairday.api.error_responses import DATABASE_ERRORS, build_error_body
 from fairday.api.notifications.socket_messages import (
+    Subscription,
     build_message_error,
-    parse_fair_id,
     parse_message,
+    parse_subscription,
 )
 from fairday.api.notifications.token_expiry import wait_until_token_ends
 from fairday.errors import AuthenticationError, ConflictError, FairdayError
@@ -37,7 +39,7 @@ from fairday.services.tokens import authenticate_token
 
 logger = logging.getLogger(__name__)
 
-MAX_FAIR_SUBSCRIPTIONS = 20
+MAX_SUBSCRIPTIONS = 20
 CLOSE_CODE_TRY_AGAIN_LATER = 1013
 CLOSE_CODE_UNAUTHENTICATED = 4401
 
@@ -45,7 +47,7 @@ CLOSE_CODE_UNAUTHENTICATED = 4401
 class EventConsumer(AsyncJsonWebsocketConsumer):
     def __init__(self) -> None:
         super().__init__()
-        self.fair_group_names: set[str] = set()
+        self.public_group_names: set[str] = set()
         self.personal_group_names: set[str] = set()
         self.token_watcher: asyncio.Task[None] | None = None
         self.is_closed = False
@@ -60,7 +62,7 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
             # Not in `disconnect`, which Channels skips after an exception.
             if self.token_watcher is not None:
                 self.token_watcher.cancel()
-            for group_name in self.fair_group_names | self.personal_group_names:
+            for group_name in self.public_group_names | self.personal_group_names:
                 with suppress(RedisError):
                     await self.channel_layer.group_discard(group_name, self.channel_name)
 
@@ -84,10 +86,10 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
         match message:
             case {"type": "authenticate", "token": str(token)} if token.isascii():
                 await self.authenticate_device(token)
-            case {"type": "subscribe", "fairId": str(fair_id)}:
-                await self.subscribe_to_fair(parse_fair_id(fair_id))
-            case {"type": "unsubscribe", "fairId": str(fair_id)}:
-                await self.unsubscribe_from_fair(parse_fair_id(fair_id))
+            case {"type": "subscribe"}:
+                await self.add_subscription(parse_subscription(message))
+            case {"type": "unsubscribe"}:
+                await self.remove_subscription(parse_subscription(message))
             case {"type": "ping"}:
                 await self.send_json({"type": "pong"})
             case _:
@@ -102,20 +104,18 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
         self.token_watcher = asyncio.create_task(self.close_when_token_ends(device_token))
         await self.send_json({"type": "authenticated"})
 
-    async def subscribe_to_fair(self, fair_id: UUID) -> None:
-        # A fair's events are public and an unknown id receives none, so the id needs no query.
-        group_name = get_group_name("fair", fair_id)
-        if len(self.fair_group_names | {group_name}) > MAX_FAIR_SUBSCRIPTIONS:
-            reason = f"socket may subscribe to at most {MAX_FAIR_SUBSCRIPTIONS} fairs"
+    async def add_subscription(self, subscription: Subscription) -> None:
+        # These events are public and an unknown id receives none, so the ids need no query.
+        if len(self.public_group_names | {subscription.group_name}) > MAX_SUBSCRIPTIONS:
+            reason = f"socket may hold at most {MAX_SUBSCRIPTIONS} subscriptions"
             raise ConflictError("subscription_limit_reached", reason)
-        self.fair_group_names.add(group_name)
-        await self.channel_layer.group_add(group_name, self.channel_name)
-        await self.send_json({"type": "subscribed", "fairId": str(fair_id)})
+        self.public_group_names.add(subscription.group_name)
+        await self.channel_layer.group_add(subscription.group_name, self.channel_name)
+        await self.send_json({"type": "subscribed", **subscription.id_fields})
 
-    async def unsubscribe_from_fair(self, fair_id: UUID) -> None:
-        group_name = get_group_name("fair", fair_id)
-        self.fair_group_names.discard(group_name)
-        await self.channel_layer.group_discard(group_name, self.channel_name)
+    async def remove_subscription(self, subscription: Subscription) -> None:
+        self.public_group_names.discard(subscription.group_name)
+        await self.channel_layer.group_discard(subscription.group_name, self.channel_name)
 
     async def forward_event(self, message: dict[str, Any]) -> None:
         await self.forward_events({"events": [message["event"]]})
