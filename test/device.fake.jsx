@@ -64,6 +64,7 @@ export function createFakeDevice(api) {
     system: {
       openWebsite: jest.fn(async () => {}),
       openSettings: jest.fn(async () => {}),
+      focusScreenReader: jest.fn(),
       shareText: jest.fn(async () => {}),
     },
   };

@@ -2,7 +2,7 @@ import * as NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
 import * as SecureStore from 'expo-secure-store';
 import { openBrowserAsync } from 'expo-web-browser';
-import { AppState, Linking, Share } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Share } from 'react-native';
 import appState from '../../services/device/appState';
 import { createDeviceServices } from '../../services/device/deviceServices';
 import haptics from '../../services/device/haptics';
@@ -146,6 +146,14 @@ describe('system', () => {
     await system.openSettings();
 
     expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  it('moves the screen reader focus to a view', () => {
+    const view = {};
+
+    system.focusScreenReader(view);
+
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, 'focus');
   });
 
   it('shares text as a message', async () => {

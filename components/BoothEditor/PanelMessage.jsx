@@ -1,7 +1,10 @@
+import useVoiceOverAlert from '../../hooks/useVoiceOverAlert';
 import { Text } from '../common';
 
 /** The line under a row of CompactFields: the message of `error`, or else `hint`. */
 export default function PanelMessage({ error, hint }) {
+  useVoiceOverAlert(error?.message);
+
   if (!error && !hint) return null;
 
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import useVoiceOverAlert from '../../hooks/useVoiceOverAlert';
 import Icon from './Icon';
 import Text from './Text';
 import TextButton from './TextButton';
@@ -13,20 +14,22 @@ const DEFAULT_ICONS = {
   error: 'alert-circle-outline',
 };
 
-/** `action` is an optional `{ label, onPress }`. */
+/** `action` is an optional `{ label, onPress }`. A screen reader speaks an alert as it appears. */
 export default function Callout({
   tone = 'info',
   icon = DEFAULT_ICONS[tone],
   title,
   body,
   action,
+  isAlert = tone === 'error',
   style,
 }) {
   const { fill, border } = useTheme().tones[tone];
+  useVoiceOverAlert(isAlert && [title, body].filter(Boolean).join('\n'));
 
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.callout, { backgroundColor: fill, borderColor: border }, style]}
     >

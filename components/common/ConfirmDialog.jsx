@@ -1,9 +1,30 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import useServices from '../../hooks/useServices';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
 import Text from './Text';
+
+const MAX_HEIGHT_RATIO = 0.8;
+
+/** Takes the screen reader's focus, which Paper's Dialog leaves on the screen behind it. */
+function DialogHeading({ title }) {
+  const { system } = useServices();
+  const headingRef = useRef(null);
+
+  return (
+    <View
+      ref={headingRef}
+      accessible
+      role="heading"
+      onLayout={() => headingRef.current && system.focusScreenReader(headingRef.current)}
+    >
+      <Text variant="headlineSmall">{title}</Text>
+    </View>
+  );
+}
 
 /** `body` names the consequence of confirming. */
 export default function ConfirmDialog({
@@ -18,13 +39,24 @@ export default function ConfirmDialog({
   onDismiss,
 }) {
   const { t } = useTranslation();
+  // On iOS Paper applies `maxHeight` to an inner view, where a percentage refers to the dialog itself.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
 
   // Unmounting skips the exit animation, during which the caller's subject is already gone.
   if (!visible) return null;
 
   return (
     <Portal>
-      <Dialog visible dismissable={!isLoading} onDismiss={onDismiss} style={styles.dialog}>
+      <Dialog
+        visible
+        dismissable={!isLoading}
+        onDismiss={onDismiss}
+        style={[styles.dialog, { maxHeight }]}
+      >
         <ScrollView
           role="alertdialog"
           aria-label={title}
@@ -32,9 +64,7 @@ export default function ConfirmDialog({
           style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="headlineSmall">
-            {title}
-          </Text>
+          <DialogHeading title={title} />
           <Text color="onSurfaceVariant" style={styles.body}>
             {body}
           </Text>
@@ -61,7 +91,7 @@ export default function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: 24 },
+  dialog: { borderRadius: 24 },
   // Paper's Dialog gives its first child a top margin.
   scrollView: { marginTop: 0 },
   content: { gap: 8, padding: 20 },

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CONTROL_RADIUS } from '../../constants/theme';
 import useSurfaceStyle from '../../hooks/useSurfaceStyle';
+import useVoiceOverAlert from '../../hooks/useVoiceOverAlert';
 import Text from './Text';
 
 /** The label, box and message that every field shares. `error` replaces `hint`. */
 export default function FieldFrame({ label, hint, error, isFocused = false, style, children }) {
   const { colors } = useTheme();
   const surfaceStyle = useSurfaceStyle();
+  useVoiceOverAlert(error && [label, error].filter(Boolean).join('\n'));
 
   return (
     <View style={[styles.field, style]}>

@@ -16,10 +16,12 @@ function ToastCallout({ action, ...calloutProps }) {
     action.onPress();
   }
 
+  // The toast's swipe handler takes over a cancelable press after 2 points of movement.
   return (
     <Callout
+      isAlert
       {...calloutProps}
-      action={action && { label: action.label, onPress: runAction }}
+      action={action && { label: action.label, onPress: runAction, cancelable: false }}
       style={[styles.toast, cardShadow]}
     />
   );
