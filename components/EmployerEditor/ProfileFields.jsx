@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { MAX_DESCRIPTION_LENGTH } from '../../constants/limits';
 import { LIST_FIELD_NAMES } from '../../utils/employerForm';
 import { RowGroup, SwitchRow, TextField } from '../common';
@@ -22,7 +21,6 @@ export default function ProfileFields({ form }) {
         multiline
         label={t('description')}
         maxLength={MAX_DESCRIPTION_LENGTH}
-        inputStyle={styles.description}
         {...form.getTextFieldProps('description')}
       />
       <PositionTypesField {...form.getFieldProps('positionTypes')} />
@@ -52,7 +50,3 @@ export default function ProfileFields({ form }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { maxHeight: 240 },
-});

@@ -12,6 +12,7 @@ export default function NoteTextField({ text, isNew, isBlank, onChangeText }) {
   const { t } = useTranslation('notes');
   const { height: windowHeight } = useWindowDimensions();
   const hasSaveFailed = useSaveFailure();
+  const inputHeight = windowHeight * HEIGHT_FRACTION;
   const isFull = text.length >= MAX_NOTE_LENGTH;
   const statusProps = { variant: 'bodySmall', color: 'onSurfaceMuted', tone: isFull && 'warning' };
 
@@ -31,7 +32,7 @@ export default function NoteTextField({ text, isNew, isBlank, onChangeText }) {
         maxLength={MAX_NOTE_LENGTH}
         value={text}
         onChangeText={onChangeText}
-        inputStyle={{ height: windowHeight * HEIGHT_FRACTION }}
+        inputStyle={{ height: inputHeight, maxHeight: inputHeight }}
       />
       <View style={styles.statusRow}>
         <Text aria-live="polite" style={styles.hint} {...statusProps}>

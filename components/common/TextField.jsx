@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 120, lineHeight: 21, textAlignVertical: 'top' },
+  // Past `maxHeight` the text scrolls, so the whole input fits above the keyboard.
+  multiline: { minHeight: 120, maxHeight: 170, lineHeight: 21, textAlignVertical: 'top' },
 });
