@@ -37,11 +37,11 @@ export default function BlockPanel({ tool: { fields, error, preview, setField, p
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={MAX_BOOTH_CODE_LENGTH}
-          minWidth={44}
+          minWidth={82}
           {...getFieldProps('firstCode')}
         />
-        <CompactField minWidth={26} {...getFieldProps('rowCount')} />
-        <CompactField minWidth={26} {...getFieldProps('columnCount')} />
+        <CompactField minWidth={68} {...getFieldProps('rowCount')} />
+        <CompactField minWidth={88} {...getFieldProps('columnCount')} />
       </WrapRow>
       <PanelMessage error={error} hint={hint} />
       <ButtonRow>

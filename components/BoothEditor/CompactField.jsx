@@ -18,6 +18,8 @@ export default function CompactField({ label, prefix, isInvalid, minWidth, ...in
     <View
       style={[
         styles.box,
+        // Without a basis, Yoga measures a box with a growing child as wide as the whole row.
+        { flexBasis: minWidth * fontScale },
         { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant },
         isFocused && { borderColor: colors.primary },
         isInvalid && { borderColor: colors.error },
@@ -35,10 +37,7 @@ export default function CompactField({ label, prefix, isInvalid, minWidth, ...in
         keyboardAppearance={dark ? 'dark' : 'light'}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          { width: minWidth * fontScale, color: colors.onSurface, fontFamily, fontSize },
-        ]}
+        style={[styles.input, { color: colors.onSurface, fontFamily, fontSize }]}
         {...inputProps}
       />
     </View>
@@ -55,7 +54,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   input: {
-    flexGrow: 1,
+    flex: 1,
+    minWidth: 0,
     minHeight: TOUCH_TARGET,
     padding: 0,
     paddingLeft: 4,

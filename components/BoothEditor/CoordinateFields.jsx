@@ -6,7 +6,7 @@ import { WrapRow } from '../common';
 import CompactField from './CompactField';
 import PanelMessage from './PanelMessage';
 
-const MIN_WIDTHS = { x: 43, y: 43, w: 34, h: 34 };
+const MIN_WIDTHS = { x: 63, y: 63, w: 55, h: 53 };
 
 /** Takes the options of useCoordinateFields. */
 export default function CoordinateFields(options) {

@@ -33,8 +33,8 @@ export default function ListRow({
         <View style={[styles.body, badge && styles.bodyWithBadge]}>
           <View style={styles.texts}>
             <Text variant="titleMedium" numberOfLines={titleLineCount}>
-            {title}
-          </Text>
+              {title}
+            </Text>
             {Boolean(subtitle) && (
               <Text variant="bodySmall" color="onSurfaceMuted">
                 {subtitle}

@@ -1,20 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../constants/theme';
+import useEqualColumns, { getColumnStyle } from '../../hooks/useEqualColumns';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const TARGET_PADDING = 3;
+const SEGMENT_PADDING = 4;
+const LABEL_INSET = 2 * (TARGET_PADDING + SEGMENT_PADDING);
 
 /** `options` is an array of `{ value, label }`. `label` names the group for screen readers. */
 export default function SegmentedControl({ label, options, value, onChange }) {
   const { colors, cardShadow } = useTheme();
+  const { maxColumnCount, measureRow, measureContent } = useEqualColumns(LABEL_INSET);
+  const equalWidthStyle = options.length <= maxColumnCount && getColumnStyle(options.length);
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
+      onLayout={measureRow}
       style={[styles.track, { backgroundColor: colors.outlineVariant }]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -22,7 +30,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, options.length === 2 && styles.half]}
+            style={[styles.target, equalWidthStyle]}
           >
             <View
               style={[
@@ -30,7 +38,11 @@ export default function SegmentedControl({ label, options, value, onChange }) {
                 isSelected && [{ backgroundColor: colors.surface }, cardShadow],
               ]}
             >
-              <Text variant="labelLarge" color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
+              <Text
+                variant="labelLarge"
+                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                onLayout={(event) => measureContent(index, event)}
+              >
                 {option.label}
               </Text>
             </View>
@@ -43,13 +55,12 @@ export default function SegmentedControl({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: 12 },
-  target: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3 },
-  half: { minWidth: '49%' },
+  target: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: TARGET_PADDING },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: SEGMENT_PADDING,
     borderRadius: 9,
   },
 });

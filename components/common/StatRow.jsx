@@ -1,24 +1,33 @@
 import { StyleSheet, View } from 'react-native';
+import useEqualColumns, { getColumnStyle } from '../../hooks/useEqualColumns';
 import Text from './Text';
 
-/** `stats` is an array of `{ value, label }`. */
+const MIN_COLUMN_GAP = 4;
+
+/** `stats` is an array of `{ value, label }`. Four that don't fit in a row wrap as two and two. */
 export default function StatRow({ stats }) {
+  const { maxColumnCount, measureRow, measureContent } = useEqualColumns(MIN_COLUMN_GAP);
+  const rowCount = Math.max(1, Math.ceil(stats.length / maxColumnCount));
+  const columnStyle = getColumnStyle(Math.ceil(stats.length / rowCount));
+
   return (
-    <View style={styles.row}>
-      {stats.map(({ value, label }) => (
+    <View onLayout={measureRow} style={styles.row}>
+      {stats.map(({ value, label }, index) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${value} ${label}`}
-          style={styles.stat}
+          style={columnStyle}
         >
-          <Text variant="headlineSmall" isTabular>
-            {value}
-          </Text>
-          <Text variant="bodySmall" color="onSurfaceMuted">
-            {label}
-          </Text>
+          <View onLayout={(event) => measureContent(index, event)} style={styles.content}>
+            <Text variant="headlineSmall" isTabular>
+              {value}
+            </Text>
+            <Text variant="bodySmall" color="onSurfaceMuted">
+              {label}
+            </Text>
+          </View>
         </View>
       ))}
     </View>
@@ -26,6 +35,6 @@ export default function StatRow({ stats }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  stat: { flexGrow: 1, minWidth: '20%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+  content: { alignSelf: 'flex-start' },
 });
