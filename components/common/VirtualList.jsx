@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { RefreshControl } from 'react-native';
 import { CONTENT_INSETS } from '../../constants/theme';
 import usePullToRefresh from '../../hooks/usePullToRefresh';
+import GuardedFlashList from './GuardedFlashList';
 
 // With position maintenance on, clearing a search scrolls the list to its end.
 const NO_POSITION_MAINTENANCE = { disabled: true };
@@ -11,7 +11,7 @@ export default function VirtualList({ onRefresh, ...listProps }) {
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
-    <FlashList
+    <GuardedFlashList
       contentContainerStyle={CONTENT_INSETS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
