@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { getPlanSize, groupBooths } from '../utils/planBooths';
+import { groupBooths } from '../utils/planBooths';
+import { getPlanSize } from '../utils/planGeometry';
 import { useDirectoryQuery, useFairQuery } from './queries';
 
 const NO_EMPLOYERS = [];

@@ -1,11 +1,10 @@
 import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
-import favoritesSlice from '../redux/slices/favorites';
 import { createVisitShapes } from '../utils/boothShapes';
 import { findBoothNear, findEmployerBooth } from '../utils/planBooths';
 import useDaySchedule from './useDaySchedule';
 import useFairBooths from './useFairBooths';
+import useFairFavorites from './useFairFavorites';
 
 /** A selection is `{ employerId, isCentered }` or null. */
 function useBoothSelection() {
@@ -26,7 +25,7 @@ export default function useFloorPlan(fairId) {
   const fairBooths = useFairBooths(fairId);
   const { booths } = fairBooths;
   const { visitNumbersByEmployerId } = useDaySchedule(fairId);
-  const favorites = useSelector((state) => favoritesSlice.selectFairRecords(state, fairId));
+  const favorites = useFairFavorites(fairId);
   const [isFavoritesOnly, setIsFavoritesOnly] = useState(false);
   const [selection, setSelection] = useBoothSelection();
   const selectedBooth = findEmployerBooth(booths, selection?.employerId);

@@ -1,6 +1,5 @@
 import { hasOverlap } from './appointmentTime';
 import { compareBoothCodes } from './boothCodes';
-import { isPlaced } from './planGeometry';
 
 /** Favorites without a `visitOrder` go last, in the order in which they were starred. */
 function compareFavorites(first, second) {
@@ -76,8 +75,4 @@ export function sortVisitsByBooth(visits) {
   return [...visits].sort((first, second) =>
     compareBoothCodes(first.employer.boothCode, second.employer.boothCode),
   );
-}
-
-export function isOnFloorPlan(fair, employer) {
-  return Boolean(fair.floorPlanUrl) && isPlaced(employer);
 }

@@ -1,3 +1,4 @@
+import { normalizeBoothCode } from './boothCodes';
 import { splitSearchTerms } from './textSearch';
 
 // Results are ordered by rank. Within a rank they keep the order of the directory.
@@ -5,11 +6,6 @@ const RANKS = { nameStart: 0, name: 1, booth: 2, keywords: 3, description: 4 };
 const NO_MATCH = Infinity;
 
 const COMPOUND_SEPARATOR_PATTERN = /[-–—/,;(]/;
-
-/** Returns "c7" for "c07". */
-function removeLeadingZeros(boothCode) {
-  return boothCode.replace(/(^|\D)0+(?=\d)/g, '$1');
-}
 
 /** Returns the normalized words of `text`. "e-commerce" gives "ecommerce", "e" and "commerce". */
 function splitWords(text) {
@@ -32,7 +28,7 @@ function buildEntry(employer) {
     employer,
     name: nameWords.join(' '),
     unspacedName: nameWords.join(''),
-    boothCodes: splitWords(boothCode).map(removeLeadingZeros),
+    boothCodes: splitWords(boothCode).map(normalizeBoothCode),
     keywords: buildWordText([boothCode, ...industries, ...majors, ...jobTitles].join(' ')),
     description: buildWordText(description),
   };
@@ -45,7 +41,7 @@ function parseQuery(searchText) {
     terms: words.map((word) => ({
       word,
       wordPrefix: ` ${word}`,
-      boothCode: removeLeadingZeros(word),
+      boothCode: normalizeBoothCode(word),
     })),
   };
 }

@@ -6,17 +6,9 @@ import { getDistance, getRectangleKey, isPlaced } from './planGeometry';
 // With no booth placed yet, assume that this many fit along the plan's longer side.
 const DEFAULT_BOOTHS_PER_SIDE = 24;
 
-/** Returns `{ width, height }`, or null while `fair` has no floor plan. */
-export function getPlanSize(fair) {
-  return fair?.floorPlanUrl ? { width: fair.planWidth, height: fair.planHeight } : null;
-}
-
-// Coordinates that were imported before the plan's upload can lie outside it.
 function getRectangleOnPlan({ x, y, w, h }, planSize) {
   const rectangle = { x, y, w, h };
-  return planSize && isPlaced(rectangle) && x < planSize.width && y < planSize.height
-    ? rectangle
-    : null;
+  return isPlaced(rectangle, planSize) ? rectangle : null;
 }
 
 export function createBooth(employers, planSize) {

@@ -3,9 +3,19 @@
 export const RECTANGLE_FIELDS = ['x', 'y', 'w', 'h'];
 export const NO_RECTANGLE = { x: null, y: null, w: null, h: null };
 
-/** Whether the employer has a rectangle on the plan. The server stores all four values or none. */
-export function isPlaced({ x, y, w, h }) {
-  return [x, y, w, h].every(Number.isFinite);
+/** Returns `{ width, height }`, or null while `fair` has no floor plan. */
+export function getPlanSize(fair) {
+  return fair?.floorPlanUrl ? { width: fair.planWidth, height: fair.planHeight } : null;
+}
+
+/** Coordinates imported before the plan's upload can lie outside it, which counts as unplaced. */
+export function isPlaced({ x, y, w, h }, planSize) {
+  if (!planSize || ![x, y, w, h].every(Number.isFinite)) return false;
+  return x < planSize.width && y < planSize.height;
+}
+
+export function isOnFloorPlan(fair, employer) {
+  return isPlaced(employer, getPlanSize(fair));
 }
 
 /** Returns a string that is equal for equal rectangles. */

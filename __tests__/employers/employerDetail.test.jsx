@@ -151,6 +151,15 @@ describe('"Show on map"', () => {
     expect(screen.getByRole('tab', { name: 'Floor plan' })).toBeSelected();
   });
 
+  it('is disabled for a booth whose coordinates lie outside the plan', async () => {
+    Object.assign(fair, { floorPlanUrl: '/media/plan.png', planWidth: 800, planHeight: 600 });
+    Object.assign(employer, { x: 900, y: 10, w: 40, h: 40 });
+
+    await openEmployerLink();
+
+    expect(screen.getByRole('button', { name: 'Show on map' })).toBeDisabled();
+  });
+
   it('is disabled with the reason for a booth that is not on the plan', async () => {
     await openEmployerLink();
 

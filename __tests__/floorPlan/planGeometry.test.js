@@ -22,11 +22,15 @@ const RECTANGLE = { x: 100, y: 200, w: 50, h: 40 };
 
 describe('rectangles', () => {
   it('counts a booth at the origin as placed', () => {
-    expect(isPlaced({ x: 0, y: 0, w: 10, h: 10 })).toBe(true);
+    expect(isPlaced({ x: 0, y: 0, w: 10, h: 10 }, planSize)).toBe(true);
   });
 
   it('counts a booth without coordinates as unplaced', () => {
-    expect(isPlaced(NO_RECTANGLE)).toBe(false);
+    expect(isPlaced(NO_RECTANGLE, planSize)).toBe(false);
+  });
+
+  it('counts a booth outside the plan as unplaced', () => {
+    expect(isPlaced({ ...RECTANGLE, y: planSize.height }, planSize)).toBe(false);
   });
 
   it('moves a rectangle inside the plan and rounds it', () => {

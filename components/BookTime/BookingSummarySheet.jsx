@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useAccount from '../../hooks/useAccount';
 import { formatAppointmentStart } from '../../utils/appointmentDates';
@@ -10,8 +9,6 @@ import BookingFooter from './BookingFooter';
 export default function BookingSummarySheet({ fair, employer, heldBooking, confirmation }) {
   const { t } = useTranslation('booking');
   const { user } = useAccount();
-  // A sheet would cover a screen that a tapped notification opens over this one.
-  const isFocused = useIsFocused();
   const { summarySlot, isSummaryOpen, isSaving, retryableError, closeSummary, confirmBooking } =
     confirmation;
   const title = t('summary.confirm', { context: heldBooking && 'reschedule' });
@@ -20,7 +17,7 @@ export default function BookingSummarySheet({ fair, employer, heldBooking, confi
 
   return (
     <Sheet
-      visible={isSummaryOpen && isFocused}
+      visible={isSummaryOpen}
       title={title}
       headerAction={<TextButton label={t('summary.changeTime')} onPress={closeSummary} />}
       onDismiss={closeSummary}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useFairNavigation from '../../hooks/useFairNavigation';
-import { isPlaced } from '../../utils/planGeometry';
+import { isOnFloorPlan } from '../../utils/planGeometry';
 import { formatBooth, joinDetails } from '../../utils/text';
 import { Button, ButtonRow, Callout, Tag, Text } from '../common';
 import BookingBanner from '../Fair/BookingBanner';
@@ -25,7 +25,7 @@ function RestrictionCallout({ fair, restriction }) {
 export default function EmployerProfile({ fair, employer, restriction, onOpenWebsite }) {
   const { t } = useTranslation('employers');
   const { showOnMap, openNoteEditor } = useFairNavigation(fair.id);
-  const isOnMap = Boolean(fair.floorPlanUrl) && isPlaced(employer);
+  const isOnMap = isOnFloorPlan(fair, employer);
 
   return (
     <>

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useFairNavigation from '../../hooks/useFairNavigation';
-import { isOnFloorPlan } from '../../utils/daySchedule';
+import { isOnFloorPlan } from '../../utils/planGeometry';
 import AppointmentSummary from '../Booking/AppointmentSummary';
 import { Button, ButtonRow, DisabledReason, Sheet } from '../common';
 
@@ -15,8 +14,6 @@ export default function AppointmentSheet({
 }) {
   const { t } = useTranslation('myDay');
   const { openEmployer, showOnMap, startBooking } = useFairNavigation(fair.id);
-  // A sheet would cover the Sign in screen that an expired session opens.
-  const isFocused = useIsFocused();
   const isRestricted = changeRestriction !== undefined;
 
   function getLinkProps(openTarget) {
@@ -31,7 +28,7 @@ export default function AppointmentSheet({
   }
 
   return (
-    <Sheet visible={visible && isFocused} title={t('yourBooking')} onDismiss={onDismiss}>
+    <Sheet visible={visible} title={t('yourBooking')} onDismiss={onDismiss}>
       <AppointmentSummary fair={fair} employer={employer} appointment={booking} />
       <ButtonRow>
         <Button label={t('details')} {...getLinkProps(openEmployer)} />

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import useFairNavigation from '../../hooks/useFairNavigation';
 import useNow from '../../hooks/useNow';
 import { findNextBooking, formatCountdown } from '../../utils/appointmentTime';
-import { isOnFloorPlan } from '../../utils/daySchedule';
 import { formatTimestamp } from '../../utils/fairTime';
+import { isOnFloorPlan } from '../../utils/planGeometry';
 import { formatBooth } from '../../utils/text';
 import { HeroAction, HeroCard, Icon, Text } from '../common';
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,12 +16,14 @@ import SheetPanel from './SheetPanel';
 export default function Sheet({ visible, ...panelProps }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  // A native modal would cover the screen that a reminder, a link or an expired session opens.
+  const isFocused = useIsFocused();
   const { title, onDismiss } = panelProps;
 
   return (
     <Modal
       aria-label={title}
-      visible={visible}
+      visible={visible && isFocused}
       onRequestClose={onDismiss}
       animationType="fade"
       transparent
