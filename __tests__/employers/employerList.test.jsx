@@ -106,6 +106,16 @@ describe('rows', () => {
 });
 
 describe('banner', () => {
+  it('stays beside the offline line', async () => {
+    fair.bookingEnabled = false;
+    const { setOnline } = await openEmployerList();
+
+    await setOnline(false);
+
+    expect(screen.getByText(/^Offline – showing data from/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Contact your career center/)).toBeOnTheScreen();
+  });
+
   it.each([
     [{ bookingEnabled: true }, /^Booking is open/],
     [{ bookingEnabled: false }, /^Contact your career center/],

@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
 import { createFakeDevice } from '../../test/device.fake';
 import { pressButton, pressControl } from '../../test/interactions';
+import { openLink } from '../../test/liveSteps';
 import {
   countBooths,
   getPlanTexts,
@@ -41,6 +42,15 @@ async function openPlan(options) {
 function getCard() {
   return within(screen.getByTestId('booth-card'));
 }
+
+it('hides the booth list when a link opens another screen', async () => {
+  await openPlan();
+  await pressButton('Booth list');
+
+  await openLink(`fairs/${fair.id}/my-day`);
+
+  expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
+});
 
 describe('the drawing', () => {
   it('labels only the booths whose codes fit', async () => {
@@ -124,6 +134,16 @@ describe('the card', () => {
     await tapPlan(150, 140);
 
     expect(getCard().getByText('Booked 11:00 AM')).toBeOnTheScreen();
+  });
+
+  it('disables booking offline, with the reason', async () => {
+    const { setOnline } = await openPlan();
+    await tapPlan(150, 140);
+
+    await setOnline(false);
+
+    expect(getCard().getByRole('button', { name: 'Book a time' })).toBeDisabled();
+    expect(getCard().getByText('You’re offline. Booking needs a connection.')).toBeOnTheScreen();
   });
 
   it('offers no booking to a counselor', async () => {

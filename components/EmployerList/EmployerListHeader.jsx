@@ -14,11 +14,8 @@ export default function EmployerListHeader({ fair, directoryQuery, visibleCount 
 
   return (
     <View style={styles.header}>
-      <StaleDataCallout
-        query={directoryQuery}
-        timezone={fair.timezone}
-        fallback={<BookingBanner fair={fair} />}
-      />
+      <StaleDataCallout query={directoryQuery} timezone={fair.timezone} />
+      <BookingBanner fair={fair} />
       <WrapRow style={styles.summary}>
         <Text variant="titleMedium" aria-live="polite">
           {visibleCount === totalCount

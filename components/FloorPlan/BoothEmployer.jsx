@@ -4,9 +4,10 @@ import { ROUTES } from '../../constants/routes';
 import { CARD_PADDING } from '../../constants/theme';
 import useBookingStatus from '../../hooks/useBookingStatus';
 import useFairNavigation from '../../hooks/useFairNavigation';
-import { formatTime } from '../../utils/fairTime';
+import useIsOnline from '../../hooks/useIsOnline';
+import { formatBookedLabel } from '../../utils/employerLabels';
 import { formatBooth, joinDetails } from '../../utils/text';
-import { Button, ButtonRow, EmployerLogo, ListRow } from '../common';
+import { Button, ButtonRow, DisabledReason, EmployerLogo, ListRow } from '../common';
 import FavoriteButton from '../Fair/FavoriteButton';
 
 /** One employer on the card of the selected booth. */
@@ -15,6 +16,8 @@ export default function BoothEmployer({ fair, employer, visitText }) {
   const { openEmployer, openTab, startBooking } = useFairNavigation(fair.id);
   const getBookingStatus = useBookingStatus(fair);
   const { booking, isBookable } = getBookingStatus(employer);
+  const hasBookButton = !booking && isBookable;
+  const isOnline = useIsOnline();
 
   return (
     <View style={styles.employer}>
@@ -36,18 +39,29 @@ export default function BoothEmployer({ fair, employer, visitText }) {
           <Button
             isCompact
             tone="success"
-            label={t('booked', { time: formatTime(booking.startsAt, fair.timezone) })}
+            label={formatBookedLabel(booking, fair)}
             onPress={() => openTab(ROUTES.myDay)}
           />
         )}
-        {!booking && isBookable && (
-          <Button isCompact label={t('book')} onPress={() => startBooking(employer.id)} />
+        {hasBookButton && (
+          <Button
+            isCompact
+            label={t('book')}
+            disabled={!isOnline}
+            onPress={() => startBooking(employer.id)}
+          />
         )}
       </ButtonRow>
+      {hasBookButton && !isOnline && (
+        <View style={styles.reason}>
+          <DisabledReason text={t('employers:detail.disabledReasons.offline')} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   employer: { paddingTop: 2, paddingBottom: CARD_PADDING },
+  reason: { marginTop: 8 },
 });
