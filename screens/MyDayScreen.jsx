@@ -13,6 +13,7 @@ import AppointmentSection from '../components/MyDay/AppointmentSection';
 import ShareCalendarButton from '../components/MyDay/ShareCalendarButton';
 import UpNextCard from '../components/MyDay/UpNextCard';
 import VisitSection from '../components/MyDay/VisitSection';
+import ExactAlarmHint from '../components/Reminders/ExactAlarmHint';
 import ReminderPermissionCallout from '../components/Reminders/ReminderPermissionCallout';
 import useFairId from '../hooks/useFairId';
 import useMyDay from '../hooks/useMyDay';
@@ -49,6 +50,7 @@ export default function MyDayScreen() {
         <UpNextCard fair={fair} appointments={appointments} />
         {day.hasAppointments && <ReminderPermissionCallout />}
         <AppointmentSection fair={fair} appointments={appointments} />
+        {day.hasAppointments && <ExactAlarmHint />}
         {day.hasFavorites && (
           <VisitSection
             fairId={fairId}
