@@ -2,6 +2,8 @@ import json
 from contextlib import closing, contextmanager
 from http.client import HTTPConnection
 
+from django.core.files.base import ContentFile
+from django.test.client import BOUNDARY, MULTIPART_CONTENT, encode_multipart
 from websockets.sync.client import connect
 
 TIMEOUT_SECONDS = 25
@@ -21,6 +23,22 @@ def send_request(address, method, path, *, token=None, body=None, headers=None):
         connection.request(method, path, body, all_headers)
         response = connection.getresponse()
         return response.status, json.loads(response.read() or "null")
+
+
+def upload_file(address, method, path, *, token, content, encode_body=bytes):
+    body = encode_multipart(BOUNDARY, {"file": ContentFile(content, name="upload")})
+    headers = {"Content-Type": MULTIPART_CONTENT}
+    return send_request(address, method, path, token=token, body=encode_body(body), headers=headers)
+
+
+def upload_resume(address, token, content, encode_body=bytes):
+    return upload_file(
+        address, "POST", "/me/resume", token=token, content=content, encode_body=encode_body
+    )
+
+
+def book_slot(address, token, slot):
+    return send_request(address, "POST", "/bookings", token=token, body={"slotId": slot.id})
 
 
 @contextmanager

@@ -1,6 +1,7 @@
 """Runs real server processes on loopback, with the production settings and the test database."""
 
 import os
+import re
 import secrets
 import signal
 import socket
@@ -16,6 +17,8 @@ from tests.polling import wait_until
 HOST = "127.0.0.1"
 # Identifies the connections of the launched processes in pg_stat_activity.
 APPLICATION_NAME = "fairday-test-process"
+# Runs a command with its memory capped at 400 MiB. Beyond that, an allocation fails.
+MEMORY_CAP_COMMAND = ["sh", "-c", 'ulimit -d 409600; exec "$@"', "sh"]
 
 
 def find_free_port():
@@ -83,10 +86,20 @@ class ProcessLauncher:
         port = find_free_port()
         options = {
             "gunicorn": ["--config=config/gunicorn.py", f"--bind={HOST}:{port}", "--workers=1"],
-            "uvicorn": ["config.asgi:application", f"--host={HOST}", f"--port={port}"],
+            "uvicorn": [
+                "config.asgi:application",
+                f"--host={HOST}",
+                f"--port={port}",
+                "--no-access-log",
+            ],
         }
-        self.start_server(port, sys.executable, "-m", server_name, *options[server_name])
+        command = [sys.executable, "-m", server_name, *options[server_name]]
+        self.start_server(port, *MEMORY_CAP_COMMAND, *command)
         return f"{HOST}:{port}"
+
+    def kill_gunicorn_worker(self):
+        [worker_pid] = re.findall(r"Booting worker with pid: (\d+)", self.log_path.read_text())
+        os.kill(int(worker_pid), signal.SIGKILL)
 
     def close(self):
         for process in self.processes:

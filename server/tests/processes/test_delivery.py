@@ -7,7 +7,7 @@ from fairday.models.notifications import OutboxMessage
 from fairday.services.tokens import issue_token
 from tests.factories import BookingFactory
 from tests.polling import wait_until
-from tests.processes.clients import open_socket, receive_event, send_request
+from tests.processes.clients import book_slot, open_socket, receive_event, send_request
 
 
 def test_acceptance_check_10_reminder_arrives_through_real_processes(launcher, student):
@@ -27,7 +27,7 @@ def test_mail_queued_during_a_redis_outage_is_sent_afterwards(launcher, student,
     launcher.environment["EMAIL_URL"] = f"filemail:///{tmp_path}/mail"
     launcher.start_celery()
     address = launcher.start_web_server("gunicorn")
-    send_request(address, "POST", "/bookings", token=issue_token(student), body={"slotId": slot.id})
+    book_slot(address, issue_token(student), slot)
 
     launcher.start_redis()
     wait_until(lambda: not OutboxMessage.objects.exists())

@@ -2,27 +2,17 @@ from contextlib import closing
 from http.client import HTTPConnection
 
 import pytest
-from django.core.files.base import ContentFile
-from django.test.client import BOUNDARY, MULTIPART_CONTENT, encode_multipart
 from django.utils import timezone
 
 from fairday.limits import MAX_JSON_BYTES, MEBIBYTE
 from fairday.services.tokens import issue_token
 from tests.factories import PDF_BYTES
-from tests.processes.clients import TIMEOUT_SECONDS, send_request
+from tests.processes.clients import TIMEOUT_SECONDS, send_request, upload_resume
 
 
 @pytest.fixture(params=["content-length", "chunked"])
 def encode_body(request):
     return lambda content: iter([content]) if request.param == "chunked" else content
-
-
-def upload_resume(address, token, content, encode_body):
-    body = encode_multipart(BOUNDARY, {"file": ContentFile(content, name="resume.pdf")})
-    headers = {"Content-Type": MULTIPART_CONTENT}
-    return send_request(
-        address, "POST", "/me/resume", token=token, body=encode_body(body), headers=headers
-    )
 
 
 def test_oversized_body_is_refused_before_it_is_sent(address):
