@@ -140,7 +140,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["fairday.api.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["fairday.api.json_parser.Utf8JSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["fairday.api.json_renderer.CamelCaseRenderer"],
     "DEFAULT_SCHEMA_CLASS": "fairday.api.schema.ErrorAwareSchema",
     "DEFAULT_THROTTLE_CLASSES": ["fairday.api.user_throttle.UserThrottle"],
     "EXCEPTION_HANDLER": "fairday.api.error_responses.handle_api_exception",

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from django.http import HttpRequest, HttpResponse, HttpResponseNotModified
 from django.utils.http import parse_etags
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
 from fairday.api.directory.serializers import DirectoryEntrySerializer
+from fairday.api.json_renderer import CamelCaseRenderer
 from fairday.selectors.directory import get_directory_entries, get_directory_version
 from fairday.services.directory_cache import get_rendered_directory
 
@@ -17,7 +17,7 @@ ACCEPTS_GZIP_PATTERN = re.compile(r"\bgzip\b(?!\s*;\s*q=0\.?0*\s*(,|$))", re.IGN
 
 def render_directory(fair_id: UUID) -> bytes:
     serializer = DirectoryEntrySerializer(get_directory_entries(fair_id), many=True)
-    return bytes(CamelCaseJSONRenderer().render(serializer.data))
+    return CamelCaseRenderer().render(serializer.data)
 
 
 def build_directory_response(request: HttpRequest, fair_id: UUID) -> HttpResponse:
