@@ -4,9 +4,11 @@ from fairday.api.health import HealthView
 
 urlpatterns = [
     path("health", HealthView.as_view()),
-    path("", include("fairday.api.accounts.urls")),
-    path("", include("fairday.api.bookings.urls")),
+    # Django tries the patterns in order, so these three, which are requested most, come first.
     path("", include("fairday.api.directory.urls")),
+    path("", include("fairday.api.bookings.urls")),
+    path("", include("fairday.api.slots.urls")),
+    path("", include("fairday.api.accounts.urls")),
     path("", include("fairday.api.exports.urls")),
     path("", include("fairday.api.fairs.urls")),
     path("", include("fairday.api.imports.urls")),
@@ -16,6 +18,5 @@ urlpatterns = [
     path("", include("fairday.api.reports.urls")),
     path("", include("fairday.api.resumes.urls")),
     path("", include("fairday.api.schools.urls")),
-    path("", include("fairday.api.slots.urls")),
     path("", include("fairday.api.students.urls")),
 ]

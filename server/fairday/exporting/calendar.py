@@ -31,7 +31,7 @@ def format_location(fair_employer: FairEmployer) -> str:
     return f"Booth {fair_employer.booth_code}, {venue}" if fair_employer.booth_code else venue
 
 
-# The search for offset transitions costs several times as much as a whole booking request.
+# The search for offset transitions costs several times as much as the rest of a calendar.
 @lru_cache
 def build_timezone(timezone_name: str, first_date: date, last_date: date) -> Timezone:
     return Timezone.from_tzid(

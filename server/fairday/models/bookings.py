@@ -100,7 +100,8 @@ class Booking(UUIDModel):
                 fields=["starts_at"],
                 condition=models.Q(state=BookingState.BOOKED, reminder_sent_at=None),
                 name="booking_pending_reminder",
-            )
+            ),
+            models.Index(fields=["starts_at", "id"], name="booking_list_order"),
         ]
 
 

@@ -1,4 +1,7 @@
+from typing import Any
+
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import HashIndex
 from django.db import models
 
 from fairday.limits import MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_URL_LENGTH
@@ -13,6 +16,13 @@ def normalize_employer_name(name: str) -> str:
     return normalize_spelling(name) or name.strip()
 
 
+class NormalizedNameField(models.TextField[str, str]):
+    """Derives its value from `name` on `save` and, unlike a `save` override, on `bulk_create`."""
+
+    def pre_save(self, model_instance: Any, add: bool) -> str:
+        return normalize_employer_name(model_instance.name)
+
+
 class PositionType(models.TextChoices):
     FULL_TIME = "fulltime"
     INTERNSHIP = "internship"
@@ -25,6 +35,8 @@ class Employer(UUIDModel):
     # could then read the résumés shared at this school's fairs.
     school = models.ForeignKey(School, models.PROTECT, related_name="employers")
     name = models.CharField(max_length=MAX_NAME_LENGTH)
+    # Only for lookups. List it in `update_fields` together with `name`.
+    normalized_name = NormalizedNameField(default="")
     # The name and division cells of the last import; blank for an employer added by hand. They
     # let a later import find the employer after `name` was edited or gained a division.
     imported_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True, default="")
@@ -41,3 +53,7 @@ class Employer(UUIDModel):
     sponsors_visa = models.BooleanField(default=False)
     accepts_opt_cpt = models.BooleanField(default=False)
     website = models.URLField(max_length=MAX_URL_LENGTH, blank=True)
+
+    class Meta:
+        # Normalization can expand a name beyond the size limit of a B-tree entry.
+        indexes = [HashIndex(fields=["normalized_name"], name="employer_normalized_name")]

@@ -56,7 +56,8 @@ class OutboxMessage(UUIDModel):
     transport = models.CharField(max_length=8, choices=OutboxTransport.choices)
     title = models.TextField()
     body = models.TextField()
-    calendar_attachment = models.TextField(blank=True)
+    # Set on a confirmation. The worker renders its calendar file, so the request need not.
+    attached_booking = models.ForeignKey(Booking, models.CASCADE, null=True, related_name="+")
     # Set on a reminder, which is discarded once this booking has started or is cancelled.
     booking = models.ForeignKey(Booking, models.CASCADE, null=True, related_name="+")
     # Bulk messages are sent last, so that an announcement delays no reminder or reset code.

@@ -1,6 +1,7 @@
 """Which fairs and employers a caller may read or manage."""
 
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
 
 from fairday.models.accounts import Role, User
 from fairday.models.bookings import BookingState
@@ -49,5 +50,8 @@ def get_own_fairs(user: User) -> QuerySet[Fair]:
 
 def annotate_fair_details(fairs: QuerySet[Fair]) -> QuerySet[Fair]:
     """Load each fair's school and `employer_count` in the query of `fairs`."""
-    employer_count = Count("fair_employers", filter=Q(fair_employers__deleted_at=None))
+    # A join would sort one row per employer, each with all columns of its fair and school.
+    fair_employers = FairEmployer.objects.filter(fair=OuterRef("id"), deleted_at=None)
+    counts = fair_employers.values("fair").annotate(count=Count("*")).values("count")
+    employer_count = Coalesce(Subquery(counts), 0)
     return fairs.select_related("school").annotate(employer_count=employer_count)

@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from fairday.exporting.calendar import format_location, render_calendar
+from fairday.exporting.calendar import format_location
 from fairday.formatting import format_local_date, format_local_time
 from fairday.models.bookings import Booking, Slot
 from fairday.models.notifications import Notification, NotificationKind
@@ -23,7 +23,7 @@ def queue_booking_confirmation(student_id: UUID, booking: Booking) -> None:
         user_id=student_id,
         subject="You're booked with {employer} at {time}".format_map(template_values),
         body=body.format_map(template_values),
-        calendar_attachment=render_calendar(booking.slot.fair_employer.fair, [booking]),
+        attached_booking_id=booking.id,
     )
 
 

@@ -10,7 +10,12 @@ from fairday.errors import InvalidInputError
 from fairday.models.accounts import Role, User
 from fairday.models.bookings import Booking, BookingState, Slot
 from fairday.models.resumes import Resume
-from fairday.selectors.bookings import HeldBooking, get_detailed_booking, get_held_bookings
+from fairday.selectors.bookings import (
+    HeldBooking,
+    get_booking_of_detailed_slot,
+    get_detailed_booking,
+    get_held_bookings,
+)
 from fairday.services.booking_events import publish_booking_changes, publish_slot_changes
 from fairday.services.booking_notices import (
     notify_cancelled_by_employer,
@@ -18,7 +23,13 @@ from fairday.services.booking_notices import (
 )
 from fairday.services.booking_rules import validate_booking, validate_cancellation
 from fairday.services.cancellations import release_bookings
-from fairday.services.locks import lock_active_slot, lock_booking, lock_slots, lock_user
+from fairday.services.locks import (
+    get_active_slot,
+    lock_active_slot,
+    lock_booking,
+    lock_detailed_slots,
+    lock_user,
+)
 from fairday.services.waitlist import leave_waitlist
 
 
@@ -46,14 +57,14 @@ def reschedule_booking(*, student: User, booking: Booking, slot_id: UUID) -> Boo
     """Replace `booking`. A refusal rolls back its cancellation, so the student keeps the time."""
     student = lock_user(student.id)
     # Locking both slots in one ordered query keeps crossing reschedules from deadlocking.
-    lock_slots(Slot.objects.filter(id__in=[booking.slot_id, slot_id]))
-    slot = lock_active_slot(slot_id)
+    locked_slots = lock_detailed_slots([booking.slot_id, slot_id])
+    slot = get_active_slot(locked_slots, slot_id)
     validate_same_fair_employer(booking, slot)
     held_bookings = get_held_bookings([student.id])[student.id]
     if existing_booking := find_booking_of_slot(held_bookings, slot_id):
         return BookingResult(existing_booking, created=False)
 
-    booking = lock_booking(booking)
+    booking = get_booking_of_detailed_slot(locked_slots[booking.slot_id], booking.id)
     validate_cancellation(booking)
     release_bookings([booking])
     remaining_bookings = [held for held in held_bookings if held.id != booking.id]

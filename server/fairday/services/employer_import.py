@@ -23,6 +23,7 @@ from fairday.services.revisions import increment_fair_revisions
 
 IMPORTED_EMPLOYER_FIELD_NAMES = (
     "name",
+    "normalized_name",
     "imported_name",
     "imported_division",
     "description",

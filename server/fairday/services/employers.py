@@ -25,11 +25,8 @@ def lock_school_fairs(school_id: UUID) -> None:
 def find_employer_id(school_id: UUID, name: str) -> UUID | None:
     """Return the id of the school's employer whose name is a spelling of `name`."""
     normalized_name = normalize_employer_name(name)
-    employers = Employer.objects.filter(school=school_id)
-    for employer_id, stored_name in employers.values_list("id", "name"):
-        if normalize_employer_name(stored_name) == normalized_name:
-            return employer_id
-    return None
+    employers = Employer.objects.filter(school=school_id, normalized_name=normalized_name)
+    return employers.values_list("id", flat=True).first()
 
 
 def update_employer(employer: Employer, values: Mapping[str, Any]) -> None:
@@ -43,7 +40,7 @@ def update_employer(employer: Employer, values: Mapping[str, Any]) -> None:
     if "name" in changes:
         validate_name_is_available(employer, changes["name"])
     assign_fields(employer, changes)
-    employer.save(update_fields=changes)
+    employer.save(update_fields=[*changes, "normalized_name"])
     fair_employers = get_active_fair_employers().filter(employer=employer)
     increment_fair_revisions(fair_employers.values_list("fair_id", flat=True))
 

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -5,6 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from fairday.errors import ConflictError, InvalidInputError
+from fairday.limits import MAX_SLOT_MINUTES
 from fairday.models.accounts import User
 from fairday.models.fairs import Fair
 from fairday.selectors.fairs import get_active_fair_employers
@@ -62,9 +64,12 @@ def validate_ends_after_start(fair: Fair) -> None:
 
 
 def validate_hours_cover_slots(fair: Fair) -> None:
+    # Only a slot that starts before the fair or near its end can lie outside it.
+    last_safe_start = fair.ends_at - timedelta(minutes=MAX_SLOT_MINUTES)
+    slots = get_fair_slots(fair).exclude(starts_at__range=(fair.starts_at, last_safe_start))
     excluded_slot_count = sum(
         slot.starts_at < fair.starts_at or slot.ends_at > fair.ends_at
-        for slot in get_fair_slots(fair)
+        for slot in slots.select_related(None).only("starts_at", "minutes")
     )
     if excluded_slot_count:
         raise ConflictError(

@@ -12,7 +12,7 @@ from fairday.errors import NotFoundError
 from fairday.models.accounts import User
 from fairday.models.bookings import Booking, Slot
 from fairday.models.fairs import Fair, FairEmployer
-from fairday.selectors.bookings import get_detailed_booking
+from fairday.selectors.bookings import get_booking_of_detailed_slot
 from fairday.selectors.fairs import get_active_fair_employers, get_active_fairs
 from fairday.selectors.slots import get_detailed_slots
 
@@ -51,14 +51,22 @@ def lock_slots(slots: QuerySet[Slot]) -> list[Slot]:
     return list(slots.select_for_update(no_key=True, of=["self"]).order_by("id"))
 
 
-def lock_active_slot(slot_id: UUID) -> Slot:
-    slots = lock_slots(get_detailed_slots().filter(id=slot_id))
-    if not slots:
+def lock_detailed_slots(slot_ids: list[UUID]) -> dict[UUID, Slot]:
+    return {slot.id: slot for slot in lock_slots(get_detailed_slots(slot_ids))}
+
+
+def get_active_slot(locked_slots: dict[UUID, Slot], slot_id: UUID) -> Slot:
+    slot = locked_slots.get(slot_id)
+    if slot is None or slot.deleted_at:
         raise NotFoundError("slot_not_found", f"slot {slot_id} does not exist or is deleted")
-    return slots[0]
+    return slot
+
+
+def lock_active_slot(slot_id: UUID) -> Slot:
+    return get_active_slot(lock_detailed_slots([slot_id]), slot_id)
 
 
 def lock_booking(booking: Booking) -> Booking:
     """Take the lock that guards the state of `booking`, which is that of its slot."""
-    lock_slots(Slot.objects.filter(id=booking.slot_id))
-    return get_detailed_booking(booking.id)
+    [slot] = lock_slots(get_detailed_slots([booking.slot_id]))
+    return get_booking_of_detailed_slot(slot, booking.id)

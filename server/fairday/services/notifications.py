@@ -43,14 +43,16 @@ def queue_notifications(
         publish_notifications_changed(user_id)
 
 
-def queue_email(*, user_id: UUID, subject: str, body: str, calendar_attachment: str = "") -> None:
+def queue_email(
+    *, user_id: UUID, subject: str, body: str, attached_booking_id: UUID | None = None
+) -> None:
     """Queue a mail that has no inbox entry."""
     OutboxMessage.objects.create(
         user_id=user_id,
         transport=OutboxTransport.EMAIL,
         title=subject,
         body=body,
-        calendar_attachment=calendar_attachment,
+        attached_booking_id=attached_booking_id,
     )
 
 

@@ -8,8 +8,10 @@ from django.core.mail import EmailMessage
 from django.core.mail.backends.base import BaseEmailBackend
 from django.utils import timezone
 
+from fairday.exporting.calendar import render_calendar
 from fairday.models.notifications import OutboxMessage
 from fairday.push import PushSender
+from fairday.selectors.bookings import get_detailed_booking
 
 logger = logging.getLogger(__name__)
 
@@ -43,8 +45,10 @@ def try_send_email(mail_connection: BaseEmailBackend, message: OutboxMessage) ->
 
 def build_email(message: OutboxMessage) -> EmailMessage:
     email = EmailMessage(format_subject(message.title), message.body, to=[message.user.email])
-    if message.calendar_attachment:
-        email.attach("booking.ics", message.calendar_attachment, "text/calendar")
+    if message.attached_booking_id:
+        booking = get_detailed_booking(message.attached_booking_id)
+        calendar = render_calendar(booking.slot.fair_employer.fair, [booking])
+        email.attach("booking.ics", calendar, "text/calendar")
     return email
 
 

@@ -35,6 +35,8 @@ def notify_waitlist(*, opened_slots: Sequence[Slot]) -> None:
     entries = WaitlistEntry.objects.filter(
         fair_employer__in={slot.fair_employer_id for slot in opened_slots}
     ).values_list("student", "fair_employer", "student__resume")
+    if not entries:
+        return
     held_bookings = get_held_bookings({student_id for student_id, _, _ in entries})
 
     recipients = []

@@ -23,6 +23,9 @@ from fairday.services.sign_in import sign_in, sign_out
 from fairday.services.sign_up import sign_up
 from fairday.services.tokens import set_push_token
 
+# Shared between requests, because building its fields costs more than serializing a session.
+SESSION_SERIALIZER = SessionSerializer()
+
 
 class PublicAuthView(BaseView):
     permission_classes = [AllowAny]
@@ -33,14 +36,14 @@ class SignUpView(PublicAuthView):
     @extend_schema(auth=[], request=SignUpSerializer, responses={201: SessionSerializer})
     def post(self, request: Request) -> Response:
         session = sign_up(**validate_input(SignUpSerializer(data=request.data)))
-        return Response(SessionSerializer(session).data, status=status.HTTP_201_CREATED)
+        return Response(SESSION_SERIALIZER.to_representation(session), status.HTTP_201_CREATED)
 
 
 class SignInView(PublicAuthView):
     @extend_schema(auth=[], request=SignInSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
         session = sign_in(**validate_input(SignInSerializer(data=request.data)))
-        return Response(SessionSerializer(session).data)
+        return Response(SESSION_SERIALIZER.to_representation(session))
 
 
 class SignOutView(BaseView):

@@ -30,7 +30,7 @@ from fairday.selectors.bookings import (
     filter_bookings,
     get_calendar_bookings,
     get_visible_bookings,
-    select_booking_details,
+    load_booking_details,
 )
 from fairday.selectors.fairs import get_active_fairs
 from fairday.services.attendance import record_attendance, save_evaluation
@@ -64,9 +64,10 @@ class BookingListView(BaseView):
         """List the bookings that the caller may see, in every state, by start time."""
         user = get_user(request)
         filters = validate_input(BookingFilterSerializer(data=request.query_params))
-        bookings = select_booking_details(filter_bookings(get_visible_bookings(user), **filters))
+        bookings = filter_bookings(get_visible_bookings(user), **filters)
         paginator = self.pagination_class()
-        page = paginator.paginate_queryset(bookings, request) or []
+        # Given one query, PostgreSQL joins the details to every booking before it picks the page.
+        page = load_booking_details(paginator.paginate_queryset(bookings, request) or [])
         return paginator.get_paginated_response(serialize_bookings(page, user))
 
     @extend_schema(request=SlotChoiceSerializer, responses=BOOKING_RESULT_RESPONSES)
