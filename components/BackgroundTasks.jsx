@@ -4,6 +4,7 @@ import useRecordSync from '../hooks/useRecordSync';
 import useReminders from '../hooks/useReminders';
 import useSessionMonitor from '../hooks/useSessionMonitor';
 import useStorageMonitor from '../hooks/useStorageMonitor';
+import GuestDataDialog from './Account/GuestDataDialog';
 
 /** Runs the work that belongs to no screen. It mounts once navigation is ready. */
 export default function BackgroundTasks() {
@@ -13,5 +14,5 @@ export default function BackgroundTasks() {
   useLiveUpdates();
   useReminders();
   usePushToasts();
-  return null;
+  return <GuestDataDialog />;
 }

@@ -22,8 +22,8 @@ export default {
     });
   },
 
-  async downloadFile({ url, headers, fileName }) {
-    const response = await fetch(url, { headers }).catch(({ message }) => {
+  async downloadFile({ url, headers, fileName, signal }) {
+    const response = await fetch(url, { headers, signal }).catch(({ message }) => {
       throw new ApiError({ message });
     });
     if (!response.ok) throw new ApiError({ status: response.status, message: response.statusText });

@@ -208,6 +208,13 @@ for (const [backendName, createBackend] of Object.entries(BACKEND_FACTORIES)) {
       expect((await listBookings(student))[0]).not.toHaveProperty('evaluation');
     });
 
+    test('refuses an evaluation that expects an outdated version', async () => {
+      const { saveEvaluation } = await addBooking();
+      const edit = { rating: 4, text: '', expectedEvaluation: { rating: null, text: '' } };
+      await saveEvaluation(edit);
+      await expectOutcome(saveEvaluation({ ...edit, rating: 2 }), '409 evaluation_changed');
+    });
+
     test('cancels the bookings of a deleted slot', async () => {
       await addBooking();
       await expectOutcome(recruiter.client.delete(`/slots/${slots[0].id}`), '204');

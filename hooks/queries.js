@@ -6,15 +6,27 @@ import { fetchDirectory, fetchFair, fetchOwnFairs } from '../services/api/fairs.
 import { queryKeys } from '../services/api/queryKeys';
 import { fetchSlots } from '../services/api/slots.service';
 import { fetchTips } from '../services/api/tips.service';
+import { markFairRemoved } from '../utils/fairGroups';
 import useAccount from './useAccount';
 import useServices from './useServices';
 
+/** A cached fair outlives its deletion on the server, since it leads to the student's notes. */
+async function loadFair({ httpClient, queryClient, serverClock }, fairId) {
+  try {
+    return await fetchFair(httpClient, fairId);
+  } catch (error) {
+    const cachedFair = queryClient.getQueryData(queryKeys.fairDetail(fairId));
+    if (error.code !== 'not_found' || !cachedFair) throw error;
+    return markFairRemoved(cachedFair, serverClock.getTime());
+  }
+}
+
 /** Starts from the fair's entry in the fair list, so that opening a fair waits for no request. */
-export function getFairQueryOptions({ httpClient, queryClient }, fairId) {
-  const getListState = () => queryClient.getQueryState(queryKeys.fairList());
+export function getFairQueryOptions(services, fairId) {
+  const getListState = () => services.queryClient.getQueryState(queryKeys.fairList());
   return {
     queryKey: queryKeys.fairDetail(fairId),
-    queryFn: () => fetchFair(httpClient, fairId),
+    queryFn: () => loadFair(services, fairId),
     initialData: () => getListState()?.data?.find((fair) => fair.id === fairId),
     initialDataUpdatedAt: () => getListState()?.dataUpdatedAt,
   };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createAnnouncement } from '../services/api/announcements.service';
@@ -17,6 +18,14 @@ export default function useAnnouncementComposer(fairId) {
     showsErrorInline: true,
   });
 
+  /** A retry of the same text repeats its id, so that a lost response notifies nobody twice. */
+  function sendAnnouncement({ title, body }) {
+    const { isError, variables } = sendMutation;
+    const isRetry = isError && variables.title === title && variables.body === body;
+    const id = isRetry ? variables.id : randomUUID();
+    return sendMutation.mutateAsync({ fairId, id, title, body });
+  }
+
   const form = useForm({
     initialValues: EMPTY_ANNOUNCEMENT,
     validationSchema: announcementSchema,
@@ -26,7 +35,7 @@ export default function useAnnouncementComposer(fairId) {
       setPrompt(null);
       if (!isConfirmed) return;
 
-      await sendMutation.mutateAsync({ fairId, ...announcement });
+      await sendAnnouncement(announcement);
       form.resetForm();
       showToast({ title: t('sent') });
     },

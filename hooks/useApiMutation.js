@@ -23,7 +23,7 @@ export default function useApiMutation(
     onSuccess,
     onError(error, variables) {
       onError?.(error, variables);
-      if (showsErrorInline) return;
+      if (showsErrorInline || error.isAborted) return;
       const retryAction = { label: t('tryAgain'), onPress: () => mutation.mutate(variables) };
       showToast({
         tone: 'error',

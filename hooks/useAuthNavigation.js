@@ -25,7 +25,8 @@ export default function useAuthNavigation() {
 
   /** With `keepsOpenScreens`, the screens that led to signing in stay in the stack. */
   function leaveAuthScreens(user, { keepsOpenScreens }) {
-    const continuesBooking = params !== undefined && user.role === 'student';
+    const continuesBooking =
+      params !== undefined && user.role === 'student' && navigation.isFocused();
     const closedNames = continuesBooking ? DETOUR_ROUTE_NAMES : AUTH_ROUTE_NAMES;
     replaceStack((routes) => [
       ...(keepsOpenScreens ? routes.filter(({ name }) => !closedNames.includes(name)) : HOME_STACK),

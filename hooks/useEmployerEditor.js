@@ -43,7 +43,7 @@ export default function useEmployerEditor(fairId, employer) {
 
   function closeEditor() {
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function saveValues(values) {

@@ -1,21 +1,28 @@
-import { useState } from 'react';
-import { queryKeys } from '../services/api/queryKeys';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  deleteDraft,
+  deleteDraftIfSaved,
+  selectDraft,
+  storeDraft,
+} from '../redux/slices/evaluationDrafts';
 import useAccount from './useAccount';
-import useServices from './useServices';
 
-/**
- * `useState(null)` with a copy in the account's cache. An expired token closes the screen without
- * the discard dialog, and the copy restores the draft after the same account signs in again.
- */
-export default function useEvaluationDraft(bookingId) {
-  const { queryClient } = useServices();
-  const draftKey = queryKeys.evaluationDraft(useAccount().ownerId, bookingId);
-  const [draft, setDraft] = useState(() => queryClient.getQueryData(draftKey) ?? null);
+/** The unsaved rating and note of a booking, which stay on the phone until saved or discarded. */
+export default function useEvaluationDraft(bookingId, savedValues) {
+  const dispatch = useDispatch();
+  const { ownerId } = useAccount();
+  const draftKey = { ownerId, bookingId };
 
-  function storeDraft(newDraft) {
-    queryClient.setQueryData(draftKey, newDraft);
-    setDraft(newDraft);
-  }
+  // A save whose response was lost shows only in the refetched booking.
+  useEffect(() => {
+    dispatch(deleteDraftIfSaved({ ownerId, bookingId, savedValues }));
+  }, [bookingId, dispatch, ownerId, savedValues]);
 
-  return [draft, storeDraft];
+  return {
+    draft: useSelector((state) => selectDraft(state, bookingId)),
+    setDraft: (draft) => dispatch(storeDraft({ ...draftKey, draft })),
+    discardDraft: () => dispatch(deleteDraft(draftKey)),
+    markSaved: (values) => dispatch(deleteDraftIfSaved({ ...draftKey, savedValues: values })),
+  };
 }

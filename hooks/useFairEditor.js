@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../constants/routes';
@@ -24,6 +25,8 @@ export default function useFairEditor(fair) {
   const { t } = useTranslation('counselor');
   const { serverClock } = useServices();
   const saveMutation = useFairSave(fair?.id, { showsErrorInline: true });
+  // A retry after a lost response repeats the id, so that it creates no second fair.
+  const [newFairId] = useState(() => randomUUID());
   const [initialValues] = useState(() =>
     fair ? convertToFairValues(fair) : getNewFairValues(getDeviceTimezone(), serverClock.getTime()),
   );
@@ -39,16 +42,16 @@ export default function useFairEditor(fair) {
   const { allowLeaving, discardDialogProps } = useDiscardGuard(form.isDirty);
 
   async function createFair(fields) {
-    const { id: fairId } = await saveMutation.mutateAsync(fields);
+    await saveMutation.mutateAsync({ id: newFairId, ...fields });
     allowLeaving();
-    navigation.replace(ROUTES.counselorConsole, { fairId });
+    if (navigation.isFocused()) navigation.replace(ROUTES.counselorConsole, { fairId: newFairId });
     showToast({ title: t('editor.created') });
   }
 
   async function updateFair(fields) {
     await saveMutation.mutateAsync(getChangedFields(convertToFairFields(initialValues), fields));
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast({ title: t('editor.saved') });
   }
 

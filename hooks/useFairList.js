@@ -12,7 +12,7 @@ import useServices from './useServices';
 
 export default function useFairList() {
   const navigation = useNavigation();
-  const { httpClient } = useServices();
+  const { httpClient, queryClient } = useServices();
   const now = useNow();
   const { searchText, appliedSearchText, setSearchText } = useSearchText();
   const plannedFairs = usePlannedFairs();
@@ -29,8 +29,16 @@ export default function useFairList() {
     (fair) => `${fair.name} ${fair.schoolName} ${fair.venue}`,
   );
 
+  // The list omits a deleted fair, so only the fair's own request reveals the deletion.
+  function refreshFairs() {
+    const fairKeys = plannedFairs.map(({ id }) => queryKeys.fairDetail(id));
+    for (const queryKey of fairKeys) queryClient.invalidateQueries({ queryKey });
+    return fairsQuery.refetch();
+  }
+
   return {
     fairsQuery,
+    refreshFairs,
     fairGroups: groupFairsByPhase(visibleFairs, now),
     isEmpty: fairsById.size === 0,
     hasNoMatch: fairsById.size > 0 && visibleFairs.length === 0,

@@ -5,12 +5,13 @@ import {
   useStudentBookingsQuery,
   useTipsQuery,
 } from './queries';
+import useDirectoryStorageWarning from './useDirectoryStorageWarning';
 
 /** Loads the data of every tab when a fair opens, so that all of them work offline later. */
 export default function useFairPrefetch(fairId) {
   const { data: fair } = useFairQuery(fairId);
   usePlanImageQuery(fair?.floorPlanUrl);
-  useDirectoryQuery(fairId);
+  useDirectoryStorageWarning(fair, useDirectoryQuery(fairId).data);
   useStudentBookingsQuery();
   useTipsQuery();
 }

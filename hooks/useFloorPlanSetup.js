@@ -7,6 +7,7 @@ import { uploadFloorPlan } from '../services/api/floorPlan.service';
 import { queryKeys } from '../services/api/queryKeys';
 import { showToast } from '../services/toast';
 import { countPlacements } from '../utils/planBooths';
+import useAbortController from './useAbortController';
 import useApiMutation from './useApiMutation';
 import useFairBooths from './useFairBooths';
 import useFilePicker from './useFilePicker';
@@ -23,6 +24,7 @@ export default function useFloorPlanSetup(fairId) {
   const pickFile = useFilePicker({ mimeTypes: IMAGE_MIME_TYPES, maxBytes: MAX_IMAGE_BYTES });
   const [unconfirmedFile, setUnconfirmedFile] = useState(null);
   const [progress, setProgress] = useState(0);
+  const { createSignal, abortRequest } = useAbortController();
 
   const uploadMutation = useApiMutation(uploadFloorPlan, {
     invalidatedKeys: [queryKeys.fair(fairId), queryKeys.fairList()],
@@ -35,7 +37,7 @@ export default function useFloorPlanSetup(fairId) {
   function startUpload(file) {
     setUnconfirmedFile(null);
     setProgress(0);
-    uploadMutation.mutate({ fairId, file, onProgress: setProgress });
+    uploadMutation.mutate({ fairId, file, signal: createSignal(), onProgress: setProgress });
   }
 
   async function chooseImage() {
@@ -52,6 +54,10 @@ export default function useFloorPlanSetup(fairId) {
     upload: uploadMutation.isPending
       ? { fileName: uploadMutation.variables.file.name, progress }
       : null,
+    cancelUpload() {
+      abortRequest();
+      uploadMutation.reset();
+    },
     uploadButtonProps: {
       disabled: !isOnline,
       isLoading: uploadMutation.isPending,

@@ -46,7 +46,7 @@ export default function useNotes(fairId) {
 
   return {
     hasNotes: notes.length > 0,
-    isFairRemoved: fairQuery.error?.code === 'not_found',
+    isFairRemoved: fairQuery.data?.isRemoved ?? fairQuery.error?.code === 'not_found',
     visibleGroups,
     rowProps,
     filter,

@@ -18,7 +18,7 @@ export default function usePasswordReset() {
   const { params } = useRoute();
   const { httpClient } = useServices();
   const { t } = useTranslation('account', { keyPrefix: 'passwordReset' });
-  const { enterAccount, guestDataDialogProps } = useSessionStart();
+  const { enterAccount } = useSessionStart();
   const [recipientEmail, setRecipientEmail] = useState(null);
 
   const requestForm = useForm({
@@ -42,7 +42,7 @@ export default function usePasswordReset() {
       } catch {
         // The code has been used, so submitting this form again could only fail.
         showToast({ title: t('changed'), body: t('signInNext') });
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       }
     },
   });
@@ -55,7 +55,6 @@ export default function usePasswordReset() {
     recipientEmail,
     requestForm,
     confirmationForm,
-    guestDataDialogProps,
     isResending: resendMutation.isPending,
     resendCode: () => resendMutation.mutate({ email: recipientEmail }),
     changeEmail() {

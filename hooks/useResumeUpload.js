@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_RESUME_BYTES } from '../constants/limits';
 import { uploadResume } from '../services/api/resumes.service';
 import { showToast } from '../services/toast';
+import useAbortController from './useAbortController';
 import useFilePicker from './useFilePicker';
 import useProfileMutation from './useProfileMutation';
 
@@ -10,6 +11,7 @@ export default function useResumeUpload({ isReplacement }) {
   const { t } = useTranslation('profile', { keyPrefix: 'resume' });
   const pickFile = useFilePicker({ mimeTypes: ['application/pdf'], maxBytes: MAX_RESUME_BYTES });
   const [progress, setProgress] = useState(0);
+  const { createSignal, abortRequest } = useAbortController();
 
   const mutation = useProfileMutation(uploadResume, {
     getUserChanges: (resume) => ({ resume }),
@@ -20,7 +22,7 @@ export default function useResumeUpload({ isReplacement }) {
 
   function startUpload(file) {
     setProgress(0);
-    mutation.mutate({ file, onProgress: setProgress });
+    mutation.mutate({ file, signal: createSignal(), onProgress: setProgress });
   }
 
   return {
@@ -28,6 +30,10 @@ export default function useResumeUpload({ isReplacement }) {
     uploadingFile: mutation.isPending ? mutation.variables.file : null,
     uploadError: mutation.error,
     retryUpload: () => startUpload(mutation.variables.file),
+    cancelUpload() {
+      abortRequest();
+      mutation.reset();
+    },
     async chooseResume() {
       const file = await pickFile();
       if (file) startUpload(file);

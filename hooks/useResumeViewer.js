@@ -2,11 +2,12 @@ import useFileShare from './useFileShare';
 
 export default function useResumeViewer() {
   const { mutate, isPending, variables } = useFileShare();
+  const openingResumeId = isPending ? variables.resumeId : undefined;
 
   function openResume({ resumeId, fileName }) {
-    if (isPending) return;
+    if (resumeId === openingResumeId) return;
     mutate({ resumeId, path: `/resumes/${resumeId}/file`, fileName, mimeType: 'application/pdf' });
   }
 
-  return { openResume, openingResumeId: isPending ? variables.resumeId : undefined };
+  return { openResume, openingResumeId };
 }

@@ -16,7 +16,7 @@ export default function useSignIn() {
   const expiredUser = useSelector(selectExpiredUser);
   const bookingDetour = useBookingDetour();
   const { openAuthScreen, switchAuthScreen } = useAuthNavigation();
-  const { enterAccount, guestDataDialogProps } = useSessionStart();
+  const { enterAccount } = useSessionStart();
 
   const form = useForm({
     initialValues: { email: params?.email || expiredUser?.email || '', password: '' },
@@ -27,7 +27,6 @@ export default function useSignIn() {
   return {
     form,
     bookingDetour,
-    guestDataDialogProps,
     isSessionExpired: expiredUser !== null,
     openPasswordReset: () => openAuthScreen(ROUTES.passwordReset, form.values.email),
     openSignUp: () => switchAuthScreen(ROUTES.signUp, expiredUser ? '' : form.values.email),

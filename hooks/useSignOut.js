@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectUnsyncedCount } from '../redux/localData';
+import { selectUnsavedEvaluationCount } from '../redux/slices/evaluationDrafts';
 import { selectPitch } from '../redux/slices/preferences';
 import { revokeToken } from '../services/api/accounts.service';
 import { formatSignOutLoss } from '../utils/accountText';
@@ -36,6 +37,7 @@ export default function useSignOut() {
     const state = store.getState();
     const loss = formatSignOutLoss({
       unsyncedCount: selectUnsyncedCount(state),
+      evaluationCount: selectUnsavedEvaluationCount(state),
       pitch: selectPitch(state),
     });
     if (loss) setLossText(loss);

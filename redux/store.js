@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import accountSlice from './slices/account';
 import clockSlice from './slices/clock';
+import evaluationDraftsSlice from './slices/evaluationDrafts';
 import favoritesSlice from './slices/favorites';
 import notesSlice from './slices/notes';
 import notificationsSlice from './slices/notifications';
@@ -13,6 +14,7 @@ const PERSISTED_STATE_VERSION = 1;
 const SLICES = [
   accountSlice,
   clockSlice,
+  evaluationDraftsSlice,
   favoritesSlice,
   notesSlice,
   notificationsSlice,

@@ -3,20 +3,13 @@ import { EmailField, NewPasswordField } from '../components/Account/AccountField
 import AlternativeAction from '../components/Account/AlternativeAction';
 import AuthLayout from '../components/Account/AuthLayout';
 import AuthSubmitButton from '../components/Account/AuthSubmitButton';
-import { ConfirmDialog, TextButton, TextField } from '../components/common';
+import { TextButton, TextField } from '../components/common';
 import usePasswordReset from '../hooks/usePasswordReset';
 
 export default function PasswordResetScreen() {
   const { t } = useTranslation('account');
-  const {
-    recipientEmail,
-    requestForm,
-    confirmationForm,
-    guestDataDialogProps,
-    isResending,
-    resendCode,
-    changeEmail,
-  } = usePasswordReset();
+  const { recipientEmail, requestForm, confirmationForm, isResending, resendCode, changeEmail } =
+    usePasswordReset();
 
   if (!recipientEmail) {
     return (
@@ -56,7 +49,6 @@ export default function PasswordResetScreen() {
         onPress={resendCode}
       />
       <TextButton label={t('passwordReset.changeEmail')} onPress={changeEmail} />
-      <ConfirmDialog {...guestDataDialogProps} />
     </AuthLayout>
   );
 }

@@ -5,6 +5,7 @@ import ExpiredSessionCallout from '../components/Account/ExpiredSessionCallout';
 import { Button, Callout, ScreenLayout, ScrollContent, Text } from '../components/common';
 import AccountActions from '../components/Profile/AccountActions';
 import AppearanceSection from '../components/Profile/AppearanceSection';
+import GuestDataRow from '../components/Profile/GuestDataRow';
 import GuestInvitation from '../components/Profile/GuestInvitation';
 import IdentityCard from '../components/Profile/IdentityCard';
 import OfflineAccountCallout from '../components/Profile/OfflineAccountCallout';
@@ -57,6 +58,7 @@ export default function ProfileScreen() {
             <SharingSection student={user} onOpenAccess={openResumeAccess} />
           </>
         )}
+        <GuestDataRow />
         <AppearanceSection />
         {!isGuest && <AccountActions isSessionExpired={!user} />}
         <Text variant="bodySmall" color="onSurfaceMuted" style={styles.version}>

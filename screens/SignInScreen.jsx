@@ -5,19 +5,12 @@ import AlternativeAction from '../components/Account/AlternativeAction';
 import AuthLayout from '../components/Account/AuthLayout';
 import AuthSubmitButton from '../components/Account/AuthSubmitButton';
 import ExpiredSessionCallout from '../components/Account/ExpiredSessionCallout';
-import { ConfirmDialog, PasswordField, TextButton } from '../components/common';
+import { PasswordField, TextButton } from '../components/common';
 import useSignIn from '../hooks/useSignIn';
 
 export default function SignInScreen() {
   const { t } = useTranslation('account');
-  const {
-    form,
-    bookingDetour,
-    guestDataDialogProps,
-    isSessionExpired,
-    openPasswordReset,
-    openSignUp,
-  } = useSignIn();
+  const { form, bookingDetour, isSessionExpired, openPasswordReset, openSignUp } = useSignIn();
   const subtitle = bookingDetour
     ? t('signIn.bookingSubtitle', { employerName: bookingDetour.employerName })
     : t('signIn.subtitle');
@@ -46,7 +39,6 @@ export default function SignInScreen() {
         label={t('signIn.alternativeAction')}
         onPress={openSignUp}
       />
-      <ConfirmDialog {...guestDataDialogProps} />
     </AuthLayout>
   );
 }

@@ -45,3 +45,17 @@ export async function pullToRefresh() {
   fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
   await advanceTime(INTERACTION_TIME_MS);
 }
+
+/** Holds back the answers of `api` to the route `pattern`. Returns a function that releases them. */
+export function deferResponses(api, pattern, interceptor = (respond) => respond()) {
+  let resolveRelease;
+  const release = new Promise((resolve) => {
+    resolveRelease = resolve;
+  });
+  api.intercept(pattern, (respond) => release.then(() => interceptor(respond)));
+
+  return async function releaseResponses() {
+    resolveRelease();
+    await advanceTime(INTERACTION_TIME_MS);
+  };
+}

@@ -17,9 +17,10 @@ export function formatGuestData({ favoriteCount, noteCount, pitch }) {
 }
 
 /** Returns what signing out would delete for good, or an empty string when nothing. */
-export function formatSignOutLoss({ unsyncedCount, pitch }) {
+export function formatSignOutLoss({ unsyncedCount, evaluationCount, pitch }) {
   const sentences = [
     unsyncedCount && i18n.t('profile:signOut.unsyncedChanges', { count: unsyncedCount }),
+    evaluationCount && i18n.t('profile:signOut.unsavedEvaluations', { count: evaluationCount }),
     pitch.trim() && i18n.t('profile:signOut.pitch'),
   ];
   return sentences.filter(Boolean).join(' ');

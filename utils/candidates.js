@@ -20,8 +20,3 @@ export function countBookableSpots(slots, now) {
     .filter((slot) => isSlotOpen(slot, now))
     .reduce((spotCount, slot) => spotCount + countOpenSpots(slot), 0);
 }
-
-/** The server trims the text, so surrounding whitespace is no difference. */
-export function isSameEvaluation(first, second) {
-  return first.rating === second.rating && first.text.trim() === second.text.trim();
-}

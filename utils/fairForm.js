@@ -2,9 +2,9 @@
 
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { object, string } from 'yup';
 import i18n from '../localization/i18n';
+import { isKnownTimezone } from './knownTimezones';
 import { convertToInstant, convertToWallClock, formatWallClock, parseWallClock } from './wallClock';
 
 const DEFAULT_LEAD_DAYS = 7;
@@ -48,11 +48,6 @@ export function getShiftedEndDate({ startDate, endDate }, newStartDate) {
   );
   const extraDayCount = Math.max(0, differenceInCalendarDays(end, start));
   return formatWallClock(addDays(newStart, extraDayCount), 'date');
-}
-
-// A phone's time zone database can be older than the bundled list.
-function isKnownTimezone(timezone) {
-  return !Number.isNaN(getTimezoneOffset(timezone));
 }
 
 function buildTimeSchema(dateName) {

@@ -12,3 +12,9 @@ export function groupFairsByPhase(fairs, now) {
   groups.past.reverse();
   return groups;
 }
+
+/** A fair that is removed before its end counts as cancelled. */
+export function markFairRemoved(fair, now) {
+  const isCancelled = fair.isCancelled ?? getFairPhase(fair, now) !== 'past';
+  return { ...fair, bookingEnabled: false, isRemoved: true, isCancelled };
+}

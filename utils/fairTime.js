@@ -91,6 +91,7 @@ export function formatFairSchedule(fair, now) {
 
 /** Returns 'upcoming', 'current' or 'past'. */
 export function getFairPhase(fair, now) {
+  if (fair.isRemoved) return 'past';
   if (now < Date.parse(fair.startsAt)) return 'upcoming';
   return now < Date.parse(fair.endsAt) ? 'current' : 'past';
 }

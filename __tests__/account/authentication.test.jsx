@@ -8,7 +8,7 @@ import {
 } from '../../test/accountSteps';
 import { FAULTS } from '../../test/api.fake';
 import { RESET_CODE } from '../../test/fakeApi/accounts.routes';
-import { enterText, pressButton, pressControl } from '../../test/interactions';
+import { deferResponses, enterText, pressButton, pressControl } from '../../test/interactions';
 import { PASSWORD } from '../../test/records';
 import renderApp from '../../test/renderApp';
 
@@ -233,6 +233,16 @@ describe('Password reset', () => {
     await pressButton('Use a different email');
 
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(student.email);
+  });
+
+  it('closes no other screen when signing in fails after the user has left', async () => {
+    const releaseResponses = deferResponses(api, 'POST /auth/signin', FAULTS.lostRequest);
+    await submitCode(RESET_CODE);
+    await pressButton('Back');
+
+    await releaseResponses();
+
+    expect(screen.getByText('Welcome back')).toBeOnTheScreen();
   });
 
   it('returns to Sign in when the password changed but signing in failed', async () => {

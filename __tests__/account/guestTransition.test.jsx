@@ -8,7 +8,13 @@ import {
   submitStudentSignUp,
 } from '../../test/accountSteps';
 import { RESET_CODE } from '../../test/fakeApi/accounts.routes';
-import { advanceTime, enterText, pressButton, pressDialogButton } from '../../test/interactions';
+import {
+  advanceTime,
+  deferResponses,
+  enterText,
+  pressButton,
+  pressDialogButton,
+} from '../../test/interactions';
 import { getFairInstant } from '../../test/records';
 import renderApp from '../../test/renderApp';
 
@@ -84,6 +90,17 @@ describe('the booking detour', () => {
     expect(await screen.findByText('11:00 AM')).toBeOnTheScreen();
   });
 
+  it('ends when the student leaves Sign in before the answer', async () => {
+    const releaseResponses = deferResponses(api, 'POST /auth/signin');
+    await startBooking();
+    await submitSignIn(student);
+    await pressButton('Back');
+
+    await releaseResponses();
+
+    expect(screen.getByText('Warehouse arms and grippers.')).toBeOnTheScreen();
+  });
+
   it('ends on the home screen for a recruiter', async () => {
     await startBooking();
 
@@ -148,6 +165,27 @@ describe('the favorites of a guest', () => {
     await advanceTime(UPLOAD_DELAY_MS);
 
     expect(database.favorites).toEqual([]);
+  });
+
+  it('are offered when a sign-in succeeds after its screen has closed', async () => {
+    const releaseResponses = deferResponses(api, 'POST /auth/signin');
+    await submitSignIn(student);
+    await pressButton('Back');
+
+    await releaseResponses();
+
+    expect(screen.getByText('Add to your account?')).toBeOnTheScreen();
+  });
+
+  it('can be added from Profile after the student declined', async () => {
+    await submitSignIn(student);
+    await pressDialogButton('Don’t add');
+
+    await pressButton('Add what you saved as a guest');
+    await pressDialogButton('Add');
+    await advanceTime(UPLOAD_DELAY_MS);
+
+    expect(database.favorites).toMatchObject([{ userId: student.id }]);
   });
 
   it('come back at sign-out when the student declined', async () => {

@@ -1,5 +1,6 @@
 import { create as createAxios } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
+import { fetchDirectory } from '../../services/api/fairs.service';
 import { createHttpClient, fetchAllPages, uploadFile } from '../../services/api/httpClient';
 import { createSession } from '../../services/api/session';
 
@@ -50,6 +51,14 @@ it('passes the Date header to the server clock', async () => {
   await httpClient.get('/fairs');
 
   expect(serverClock.recordDateHeader).toHaveBeenCalledWith(date, Date.now());
+});
+
+it('gives a directory 90 seconds to arrive', async () => {
+  server.onGet('/fairs/1/employers').reply(200, []);
+
+  await fetchDirectory(httpClient, 1);
+
+  expect(server.history.get[0].timeout).toBe(90_000);
 });
 
 describe('a failure', () => {

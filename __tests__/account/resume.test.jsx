@@ -50,6 +50,18 @@ describe('uploading', () => {
     expect(screen.getByRole('button', { name: 'Résumé José.pdf' })).toBeOnTheScreen();
   });
 
+  it('can be cancelled', async () => {
+    api.intercept('POST /me/resume', FAULTS.noAnswer);
+    const httpAdapter = jest.fn(api.adapter);
+    await replaceResume(await openProfile({ device: { ...createFakeDevice(api), httpAdapter } }));
+
+    await pressButton('Cancel upload');
+
+    const [request] = httpAdapter.mock.calls.find(([{ url }]) => url === '/me/resume');
+    expect(request.signal.aborted).toBe(true);
+    expect(screen.getByRole('button', { name: 'Replace' })).toBeEnabled();
+  });
+
   it('shows its progress', async () => {
     api.intercept('POST /me/resume', FAULTS.noAnswer);
     const httpAdapter = jest.fn(api.adapter);

@@ -64,6 +64,7 @@ describe('a new fair', () => {
 
     expect(getRequestBodies('POST /fairs')).toEqual([
       {
+        id: expect.any(String),
         name: 'Startup Night',
         venue: 'Innovation Hub',
         timezone: 'America/Los_Angeles',

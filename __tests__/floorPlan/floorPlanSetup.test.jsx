@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_IMAGE_BYTES } from '../../constants/limits';
 import { FAULTS } from '../../test/api.fake';
-import { pressButton, pressDialogButton } from '../../test/interactions';
+import { deferResponses, pressButton, pressDialogButton } from '../../test/interactions';
 import { createPlanScenario, openPlanSetup } from '../../test/planScenario';
 
 const UPLOAD_PATTERN = 'PUT /fairs/:fairId/floor-plan';
@@ -44,6 +44,18 @@ describe('without a plan', () => {
     await pressButton('Upload floor plan');
 
     expect(screen.getByText('Uploading hall.png')).toBeOnTheScreen();
+  });
+
+  it('cancels an upload without an error', async () => {
+    const releaseResponses = deferResponses(scenario.api, UPLOAD_PATTERN, FAULTS.lostRequest);
+    await openSetup();
+    await pressButton('Upload floor plan');
+
+    await pressButton('Cancel upload');
+    await releaseResponses();
+
+    expect(screen.getByRole('button', { name: 'Upload floor plan' })).toBeEnabled();
+    expect(screen.queryByText('Try again')).toBeNull();
   });
 
   it('says why the server refused the picture', async () => {

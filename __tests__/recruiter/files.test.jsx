@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import ApiError from '../../services/api/ApiError';
 import { describeResumesZip } from '../../services/api/exports.service';
-import { pressButton } from '../../test/interactions';
+import { advanceTime, pressButton } from '../../test/interactions';
 import { createRecruiterScenario } from '../../test/recruiterScenario';
 
 let database, fair, addSlot, addBooking, openConsole, booking;
@@ -21,6 +21,7 @@ describe('acceptance check 9', () => {
       url: `${device.apiUrl}/resumes/${booking.resumeId}/file`,
       headers: { Authorization: `Bearer ${await device.tokenStorage.loadToken()}` },
       fileName: 'Maya.pdf',
+      signal: expect.any(AbortSignal),
     });
     expect(device.files.shareFile).toHaveBeenCalledWith(
       'file:///downloads/Maya.pdf',
@@ -45,6 +46,35 @@ describe('acceptance check 9', () => {
 
     expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
     expect(device.files.shareFile).not.toHaveBeenCalled();
+  });
+});
+
+describe('a slow download', () => {
+  const DOWNLOAD_TIME_MS = 5000;
+  let files;
+
+  beforeEach(async () => {
+    addBooking('Wei', addSlot('11:15'));
+    ({ files } = (await openConsole()).device);
+    files.downloadFile.mockImplementation(
+      ({ fileName }) => new Promise((resolve) => setTimeout(resolve, DOWNLOAD_TIME_MS, fileName)),
+    );
+    await pressButton('Open Maya’s résumé');
+  });
+
+  it.each(['Back', 'Wei'])('is aborted when "%s" leaves the screen', async (buttonName) => {
+    await pressButton(buttonName);
+    await advanceTime(DOWNLOAD_TIME_MS);
+
+    expect(files.downloadFile.mock.lastCall[0].signal.aborted).toBe(true);
+    expect(files.shareFile).not.toHaveBeenCalled();
+  });
+
+  it('is replaced by that of another résumé', async () => {
+    await pressButton('Open Wei’s résumé');
+    await advanceTime(DOWNLOAD_TIME_MS);
+
+    expect(files.shareFile.mock.calls).toEqual([['Wei.pdf', 'application/pdf']]);
   });
 });
 

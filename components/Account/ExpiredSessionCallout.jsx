@@ -1,8 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import useAuthNavigation from '../../hooks/useAuthNavigation';
+import useServices from '../../hooks/useServices';
+import { leaveExpiredSession } from '../../services/account/sessionLifecycle';
 import { Callout } from '../common';
 
 export default function ExpiredSessionCallout() {
   const { t } = useTranslation('account', { keyPrefix: 'signIn' });
+  const services = useServices();
+  const { resetToHome } = useAuthNavigation();
 
-  return <Callout icon="time-outline" title={t('expiredTitle')} body={t('expiredBody')} />;
+  function continueAsGuest() {
+    resetToHome();
+    leaveExpiredSession(services);
+  }
+
+  return (
+    <Callout
+      icon="time-outline"
+      title={t('expiredTitle')}
+      body={t('expiredBody')}
+      action={{ label: t('continueAsGuest'), onPress: continueAsGuest }}
+    />
+  );
 }

@@ -11,6 +11,11 @@ export default function FairCard({ fair, phase, onPress, children }) {
   const { tones } = useTheme();
   const { t } = useTranslation('fairs');
 
+  const pastTag = fair.isCancelled ? (
+    <Tag tone="error" label={t('cancelled')} />
+  ) : (
+    <Tag label={t('ended')} />
+  );
   const dateTile = (
     <View style={[styles.dateTile, { backgroundColor: tones.brand.fill }]}>
       <Text variant="labelSmall" tone="brand" style={styles.month}>
@@ -35,7 +40,7 @@ export default function FairCard({ fair, phase, onPress, children }) {
         </Text>
         <WrapRow style={styles.tags}>
           {phase === 'current' && <Tag tone="success" label={t('happeningNow')} />}
-          {phase === 'past' ? <Tag label={t('ended')} /> : <FairBookingTag fair={fair} />}
+          {phase === 'past' ? pastTag : <FairBookingTag fair={fair} />}
         </WrapRow>
       </ListRow>
       {children}

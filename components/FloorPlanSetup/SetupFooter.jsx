@@ -14,6 +14,12 @@ export default function SetupFooter({ setup }) {
           {uploadText}
         </Text>
         <ProgressMeter label={uploadText} progress={upload.progress} />
+        <Button
+          isCompact
+          variant="outlined"
+          label={t('common:cancelUpload')}
+          onPress={setup.cancelUpload}
+        />
       </>
     );
   }

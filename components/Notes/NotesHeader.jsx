@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../constants/theme';
 import useQueryFreshness from '../../hooks/useQueryFreshness';
 import { Callout } from '../common';
+import ExpiredOwnerCallout from './ExpiredOwnerCallout';
 import NoEmployersCallout from './NoEmployersCallout';
 import SaveFailureCallout from './SaveFailureCallout';
 
@@ -18,6 +19,7 @@ export default function NotesHeader({ directoryQuery, hasEmployers, isFairRemove
           isOffline && <Callout tone="warning" icon="cloud-offline-outline" title={t('offline')} />
         }
       />
+      <ExpiredOwnerCallout />
       {isFairRemoved && <Callout title={t('fairRemoved.title')} body={t('fairRemoved.body')} />}
       {!isFairRemoved && !hasEmployers && <NoEmployersCallout directoryQuery={directoryQuery} />}
       {children}

@@ -19,9 +19,10 @@ import CurrentResume from './CurrentResume';
 export default function ResumeSection({ resume }) {
   const { t } = useTranslation('profile');
   const isOnline = useIsOnline();
-  const { progress, uploadingFile, uploadError, chooseResume, retryUpload } = useResumeUpload({
-    isReplacement: resume !== null,
-  });
+  const { progress, uploadingFile, uploadError, chooseResume, retryUpload, cancelUpload } =
+    useResumeUpload({
+      isReplacement: resume !== null,
+    });
 
   function renderCardContent() {
     if (uploadingFile) {
@@ -33,6 +34,13 @@ export default function ResumeSection({ resume }) {
             subtitle={t('resume.uploadProgress', { percent: Math.floor(progress * 100) })}
           />
           <ProgressMeter label={t('resume.uploading')} progress={progress} />
+          <Button
+            isCompact
+            variant="outlined"
+            label={t('common:cancelUpload')}
+            onPress={cancelUpload}
+            style={styles.cancelButton}
+          />
         </>
       );
     }
@@ -74,4 +82,5 @@ export default function ResumeSection({ resume }) {
 const styles = StyleSheet.create({
   // The ListRow at the top has padding of its own.
   card: { gap: 0, paddingTop: 4 },
+  cancelButton: { marginTop: 16 },
 });

@@ -43,7 +43,7 @@ export default function BookingRow({ booking, schedule }) {
         hasChevron={false}
         onPress={() => schedule.openCandidate(booking)}
       >
-        <EvaluationTags evaluation={booking.evaluation} />
+        <EvaluationTags booking={booking} />
       </ListRow>
       {awaitsAttendance && (
         <View style={styles.buttons}>

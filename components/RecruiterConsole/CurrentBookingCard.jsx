@@ -9,6 +9,7 @@ import BookingStateTag from '../Booking/BookingStateTag';
 import { Button, InitialsAvatar, ListRow, SurfaceCard, Text, WrapRow } from '../common';
 import ResumeButton from '../Resume/ResumeButton';
 import AttendanceButtons from './AttendanceButtons';
+import EvaluationTags from './EvaluationTags';
 
 /** `schedule` is the result of `useTeamSchedule`. */
 export default function CurrentBookingCard({ booking, isFirst, schedule }) {
@@ -35,6 +36,7 @@ export default function CurrentBookingCard({ booking, isFirst, schedule }) {
                 {t('withRecruiter', { name: teammateName })}
               </Text>
             )}
+            <EvaluationTags booking={booking} />
           </ListRow>
         </View>
         {resume && (

@@ -58,6 +58,10 @@ test('guest data question', async ({ page, counselor }) => {
   await signInThroughApp(page, user);
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'sign-in-guest-data');
+
+  await getButton(page, 'Don’t add').tap();
+  await getButton(page, /^Add what you saved/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-guest-data');
 });
 
 test('expired session', async ({ page, counselor }) => {
@@ -69,4 +73,8 @@ test('expired session', async ({ page, counselor }) => {
 
   await getButton(page, 'Back').tap();
   await captureScreen(page, 'profile-expired');
+
+  await openApp(page, `/fairs/${(await findFair('Spring Engineering Fair')).id}/notes`);
+  await expect(getVisibleText(page, /^Saving for/)).toBeVisible();
+  await captureScreen(page, 'notes-expired');
 });

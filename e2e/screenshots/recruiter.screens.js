@@ -131,4 +131,9 @@ test('candidate', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Note' }).fill('Built a gripper. Ask about the co-op.');
   await captureScreen(page, 'candidate');
   await captureOffline(page, 'candidate');
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Back').tap();
+  await page.getByText('Not saved yet').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'recruiter-console-unsaved');
 });

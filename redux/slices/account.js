@@ -2,14 +2,19 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const GUEST_OWNER_ID = 'guest';
 
+const GUEST_STATE = { user: null, isSessionExpired: false, isGuestDataPromptOpen: false };
+
 const accountSlice = createSlice({
   name: 'account',
-  initialState: { user: null, isSessionExpired: false },
+  initialState: GUEST_STATE,
   reducers: {
-    startSession: (state, { payload: user }) => ({ user, isSessionExpired: false }),
-    endSession: () => ({ user: null, isSessionExpired: false }),
+    startSession: (state, { payload: user }) => ({ ...GUEST_STATE, user }),
+    endSession: () => GUEST_STATE,
     expireSession(state) {
       state.isSessionExpired = state.user !== null;
+    },
+    setGuestDataPromptOpen(state, { payload: isOpen }) {
+      state.isGuestDataPromptOpen = isOpen;
     },
     updateUser(state, { payload: changes }) {
       // A response can arrive after its account has signed out.
@@ -20,11 +25,14 @@ const accountSlice = createSlice({
     /** Returns the signed-in user, or null for a guest or an expired session. */
     selectUser: (state) => (state.isSessionExpired ? null : state.user),
     selectExpiredUser: (state) => (state.isSessionExpired ? state.user : null),
+    selectIsGuestDataPromptOpen: (state) => state.isGuestDataPromptOpen,
     /** Returns whose local data is shown. An expired session keeps its owner. */
     selectOwnerId: (state) => state.user?.id ?? GUEST_OWNER_ID,
   },
 });
 
-export const { startSession, endSession, expireSession, updateUser } = accountSlice.actions;
-export const { selectUser, selectExpiredUser, selectOwnerId } = accountSlice.selectors;
+export const { startSession, endSession, expireSession, setGuestDataPromptOpen, updateUser } =
+  accountSlice.actions;
+export const { selectUser, selectExpiredUser, selectIsGuestDataPromptOpen, selectOwnerId } =
+  accountSlice.selectors;
 export default accountSlice;

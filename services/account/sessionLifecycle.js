@@ -29,6 +29,14 @@ export async function openSession(runtime, { token, user }) {
   }
 }
 
+/** Makes the phone a guest's. What the expired account has not synced waits for its next sign-in. */
+export function leaveExpiredSession(runtime) {
+  const ownerId = selectOwnerId(runtime.store.getState());
+
+  runtime.store.dispatch(endSession());
+  removeCachedData(runtime, ownerId);
+}
+
 /** Removes the account and everything that it stored from the phone. */
 export async function closeSession(runtime) {
   const { session, store } = runtime;

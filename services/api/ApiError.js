@@ -1,11 +1,12 @@
 /** A failed request. `status` is undefined when no response arrived. */
 export default class ApiError extends Error {
-  constructor({ status, code, message, fields }) {
+  constructor({ status, code, message, fields, isAborted = false }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code ?? getDefaultCode(status);
     this.fields = fields;
+    this.isAborted = isAborted;
   }
 
   get isNetworkError() {

@@ -7,7 +7,7 @@ export async function fetchAnnouncements(httpClient, fairId) {
 }
 
 /** @returns {Promise<Announcement>} */
-export async function createAnnouncement(httpClient, { fairId, title, body }) {
-  const response = await httpClient.post(`/fairs/${fairId}/announcements`, { title, body });
+export async function createAnnouncement(httpClient, { fairId, id, title, body }) {
+  const response = await httpClient.post(`/fairs/${fairId}/announcements`, { id, title, body });
   return response.data;
 }

@@ -37,7 +37,8 @@ export async function markAttendance(httpClient, { bookingId, state }) {
   return response.data;
 }
 
-export async function saveEvaluation(httpClient, { bookingId, rating, text }) {
-  const response = await httpClient.put(`/bookings/${bookingId}/evaluation`, { rating, text });
+/** @returns {Promise<Booking>} Rejects if another version than `expectedEvaluation` is stored. */
+export async function saveEvaluation(httpClient, { bookingId, ...fields }) {
+  const response = await httpClient.put(`/bookings/${bookingId}/evaluation`, fields);
   return response.data;
 }

@@ -1,5 +1,8 @@
 /** @import { DirectoryItem, Fair } from './schema' */
 
+// On Android the timeout covers the whole body, and a directory is large for a slow link.
+const DIRECTORY_TIMEOUT_MS = 90_000;
+
 /** @returns {Promise<Fair[]>} The current and upcoming fairs of every school. */
 export async function fetchFairs(httpClient) {
   const response = await httpClient.get('/fairs');
@@ -20,6 +23,8 @@ export async function fetchFair(httpClient, fairId) {
 
 /** @returns {Promise<DirectoryItem[]>} */
 export async function fetchDirectory(httpClient, fairId) {
-  const response = await httpClient.get(`/fairs/${fairId}/employers`);
+  const response = await httpClient.get(`/fairs/${fairId}/employers`, {
+    timeout: DIRECTORY_TIMEOUT_MS,
+  });
   return response.data;
 }

@@ -3,9 +3,9 @@
 import { uploadFile } from './httpClient';
 
 /** @returns {Promise<Fair>} */
-export function uploadFloorPlan(httpClient, { fairId, file, onProgress }) {
+export function uploadFloorPlan(httpClient, { fairId, file, signal, onProgress }) {
   const url = `/fairs/${fairId}/floor-plan`;
-  return uploadFile(httpClient, { method: 'put', url, file, onProgress });
+  return uploadFile(httpClient, { method: 'put', url, file, signal, onProgress });
 }
 
 /**

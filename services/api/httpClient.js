@@ -1,4 +1,5 @@
 import { create as createAxios } from 'axios';
+import { replaceUnknownTimezones } from '../../utils/knownTimezones';
 import ApiError from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -23,6 +24,7 @@ export function createHttpClient({ apiUrl, httpAdapter, session, serverClock }) 
   httpClient.interceptors.response.use(
     (response) => {
       serverClock.recordDateHeader(response.headers.date, response.config.sentAt);
+      replaceUnknownTimezones(response.data);
       return response;
     },
     ({ config, message, response }) => {
@@ -31,6 +33,7 @@ export function createHttpClient({ apiUrl, httpAdapter, session, serverClock }) 
         status: response?.status,
         code,
         fields,
+        isAborted: config?.signal?.aborted,
         message: response?.data?.message ?? message,
       });
       session.expireIfRejected(error, config?.headers);
@@ -58,7 +61,10 @@ export async function fetchAllPages(httpClient, path, params) {
 }
 
 /** Sends a file from `files.pickFile` as multipart. `onProgress` receives a fraction of 1. */
-export async function uploadFile(httpClient, { method, url, file, fields = {}, onProgress }) {
+export async function uploadFile(
+  httpClient,
+  { method, url, file, fields = {}, signal, onProgress },
+) {
   const formData = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (value !== undefined) formData.append(name, String(value));
@@ -68,6 +74,7 @@ export async function uploadFile(httpClient, { method, url, file, fields = {}, o
   const response = await httpClient.request({
     method,
     url,
+    signal,
     data: formData,
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: (event) => onProgress?.(event.progress ?? 0),

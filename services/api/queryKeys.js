@@ -28,6 +28,5 @@ export const queryKeys = {
   inviteCodes: (ownerId, employerId) => ['account', ownerId, 'inviteCodes', employerId],
   schoolEmployers: (ownerId) => ['account', ownerId, 'employers'],
   students: (ownerId, searchText) => ['account', ownerId, 'students', searchText],
-  evaluationDraft: (ownerId, bookingId) => ['account', ownerId, 'evaluationDraft', bookingId],
   report: (ownerId, fairId) => ['account', ownerId, 'report', fairId],
 };

@@ -3,10 +3,17 @@
 import { uploadFile } from './httpClient';
 
 /** @returns {Promise<Resume>} */
-export function uploadResume(httpClient, { file, onProgress }) {
+export function uploadResume(httpClient, { file, signal, onProgress }) {
   // React Native percent-encodes the name of a file part, so the name is sent as a field too.
   const fields = { fileName: file.name };
-  return uploadFile(httpClient, { method: 'post', url: '/me/resume', file, fields, onProgress });
+  return uploadFile(httpClient, {
+    method: 'post',
+    url: '/me/resume',
+    file,
+    fields,
+    signal,
+    onProgress,
+  });
 }
 
 export async function deleteResume(httpClient) {

@@ -32,12 +32,16 @@ export default {
   },
 
   /** Downloads `url` into the cache and resolves to the file's URI. Rejects with ApiError. */
-  async downloadFile({ url, headers, fileName }) {
+  async downloadFile({ url, headers, fileName, signal }) {
     const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
     directory.create({ idempotent: true });
     const destination = new File(directory, sanitizeFileName(fileName));
     try {
-      const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
+      const file = await File.downloadFileAsync(url, destination, {
+        headers,
+        signal,
+        idempotent: true,
+      });
       return file.uri;
     } catch ({ message }) {
       // The native error carries the HTTP status only in its message.

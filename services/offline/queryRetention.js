@@ -104,6 +104,10 @@ export function getRetainedQueries({ queryClient, store, serverClock }) {
   return takeWithinLimits(rankedQueries);
 }
 
+export function isQueryRetained(services, queryKey) {
+  return getRetainedQueries(services).some((query) => partialMatchKey(query.queryKey, queryKey));
+}
+
 /** Returns the `floorPlanUrl` of each fair whose directory is among `queries`. */
 export function getFloorPlanUrls(queries, queryClient) {
   return queries

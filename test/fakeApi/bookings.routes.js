@@ -1,4 +1,5 @@
 import { compareStartTimes } from '../../utils/appointmentTime';
+import { EMPTY_EVALUATION, isSameEvaluation } from '../../utils/evaluations';
 import { filterByText } from '../../utils/textSearch';
 import {
   getHeldBookings,
@@ -109,6 +110,10 @@ export default {
     const recruiter = requireUser('recruiter');
     const booking = requireBooking(database, recruiter, params.bookingId);
     if (booking.studentId === null) throw new Refusal(409, 'student_deleted');
+    const isStored = (values) => isSameEvaluation(values, booking.evaluation ?? EMPTY_EVALUATION);
+    if (body.expectedEvaluation && ![body.expectedEvaluation, body].some(isStored)) {
+      throw new Refusal(409, 'evaluation_changed');
+    }
     booking.evaluation = { rating: body.rating, text: body.text };
     return [200, serializeBooking(database, recruiter, booking)];
   },

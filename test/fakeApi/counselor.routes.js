@@ -31,7 +31,8 @@ function hasSlotOutsideHours(database, { id, startsAt, endsAt }) {
 export default {
   'POST /fairs': ({ database, body, requireUser }) => {
     requireUser('counselor');
-    return [201, database.addFair(body)];
+    const fair = database.findFair(body.id);
+    return fair ? [200, Object.assign(fair, body)] : [201, database.addFair(body)];
   },
   'PATCH /fairs/:fairId': (request) => {
     const fair = requireManagedFair(request);

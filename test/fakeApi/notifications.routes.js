@@ -71,6 +71,8 @@ export default {
   },
   'POST /fairs/:fairId/announcements': ({ database, params, body, requireUser }) => {
     requireUser('counselor');
+    const announcement = database.announcements.find(({ id }) => id === body.id);
+    if (announcement) return [200, announcement];
     return [201, addAnnouncement(database, { ...body, fairId: params.fairId })];
   },
 };
