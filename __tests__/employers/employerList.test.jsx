@@ -106,7 +106,7 @@ describe('rows', () => {
 });
 
 describe('banner', () => {
-  it('stays beside the offline line', async () => {
+  it('of a fair with booking off stays beside the offline line', async () => {
     fair.bookingEnabled = false;
     const { setOnline } = await openEmployerList();
 
@@ -128,7 +128,7 @@ describe('banner', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('is replaced by the offline line', async () => {
+  it('of a fair with booking on is replaced by the offline line', async () => {
     const { setOnline } = await openEmployerList();
 
     await setOnline(false);

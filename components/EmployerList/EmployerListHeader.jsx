@@ -15,7 +15,7 @@ export default function EmployerListHeader({ fair, directoryQuery, visibleCount 
   return (
     <View style={styles.header}>
       <StaleDataCallout query={directoryQuery} timezone={fair.timezone} />
-      <BookingBanner fair={fair} />
+      <BookingBanner fair={fair} isStale={!isFresh} />
       <WrapRow style={styles.summary}>
         <Text variant="titleMedium" aria-live="polite">
           {visibleCount === totalCount
