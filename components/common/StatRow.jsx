@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import useEqualColumns, { getColumnStyle } from '../../hooks/useEqualColumns';
 import Text from './Text';
 
-const MIN_COLUMN_GAP = 4;
+const MIN_COLUMN_GAP = 8;
 
 /** `stats` is an array of `{ value, label }`. Four that don't fit in a row wrap as two and two. */
 export default function StatRow({ stats }) {
