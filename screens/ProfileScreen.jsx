@@ -50,6 +50,7 @@ export default function ProfileScreen() {
               />
             )}
             <IdentityCard user={user} onPress={openEditor} />
+            <GuestDataRow />
           </>
         )}
         {user?.role === 'student' && (
@@ -58,7 +59,6 @@ export default function ProfileScreen() {
             <SharingSection student={user} onOpenAccess={openResumeAccess} />
           </>
         )}
-        <GuestDataRow />
         <AppearanceSection />
         {!isGuest && <AccountActions isSessionExpired={!user} />}
         <Text variant="bodySmall" color="onSurfaceMuted" style={styles.version}>

@@ -60,7 +60,6 @@ test('guest data question', async ({ page, counselor }) => {
   await captureScreen(page, 'sign-in-guest-data');
 
   await getButton(page, 'Don’t add').tap();
-  await getButton(page, /^Add what you saved/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-guest-data');
 });
 

@@ -1,5 +1,5 @@
-import { expect, getVisibleText, matchApiPath, openApp, test } from '../support/app';
-import { signInDemoAccount } from '../support/server';
+import { expect, getButton, getVisibleText, matchApiPath, openApp, test } from '../support/app';
+import { findFair, signInDemoAccount } from '../support/server';
 import { captureLoadingAndError, captureOffline, captureScreen } from './capture';
 
 test('fair list', async ({ page }) => {
@@ -11,6 +11,23 @@ test('fair list', async ({ page }) => {
   await page.getByRole('searchbox').fill('veterinary');
   await expect(getVisibleText(page, 'No matches')).toBeVisible();
   await captureScreen(page, 'fair-list-no-match');
+});
+
+test('fair list with a cancelled fair', async ({ page }) => {
+  const fair = await findFair('Spring Engineering Fair');
+  await page.route(matchApiPath(/^\/fairs$/), (route) => route.fulfill({ json: [] }));
+  await openApp(page, `/fairs/${fair.id}`);
+  await page
+    .getByLabel(/^Add .* to favorites$/)
+    .first()
+    .tap();
+  await getButton(page, 'Back').tap();
+  await expect(getVisibleText(page, 'Career fairs')).toBeVisible();
+
+  await page.route(matchApiPath(/^\/fairs\/./), (route) => route.fulfill({ status: 404 }));
+  await openApp(page);
+  await expect(getVisibleText(page, 'Cancelled')).toBeVisible();
+  await captureScreen(page, 'fair-list-cancelled');
 });
 
 test('fair list without fairs', async ({ page }) => {
