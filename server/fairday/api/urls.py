@@ -1,3 +1,5 @@
+import gc
+
 from django.urls import include, path
 
 from fairday.api.health import HealthView
@@ -20,3 +22,7 @@ urlpatterns = [
     path("", include("fairday.api.schools.urls")),
     path("", include("fairday.api.students.urls")),
 ]
+
+# All views and their libraries are now loaded, under WSGI and ASGI alike. Without this call, each
+# full garbage collection during a large import or list would traverse their objects again.
+gc.freeze()
