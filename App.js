@@ -3,8 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { RootErrorBoundary, ThemeProvider, ToastHost } from './components/common';
+import { ServicesContext } from './hooks/common/useServices';
 import useLaunch from './hooks/useLaunch';
-import { ServicesContext } from './hooks/useServices';
 import './localization/i18n';
 import RootNavigation from './navigation/RootNavigation';
 

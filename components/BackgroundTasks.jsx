@@ -1,9 +1,9 @@
-import useLiveUpdates from '../hooks/useLiveUpdates';
-import usePushToasts from '../hooks/usePushToasts';
-import useRecordSync from '../hooks/useRecordSync';
-import useReminders from '../hooks/useReminders';
-import useSessionMonitor from '../hooks/useSessionMonitor';
-import useStorageMonitor from '../hooks/useStorageMonitor';
+import useSessionMonitor from '../hooks/account/useSessionMonitor';
+import useLiveUpdates from '../hooks/live/useLiveUpdates';
+import usePushToasts from '../hooks/live/usePushToasts';
+import useReminders from '../hooks/live/useReminders';
+import useRecordSync from '../hooks/offline/useRecordSync';
+import useStorageMonitor from '../hooks/offline/useStorageMonitor';
 import GuestDataDialog from './Account/GuestDataDialog';
 
 /** Runs the work that belongs to no screen. It mounts once navigation is ready. */

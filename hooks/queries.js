@@ -7,8 +7,8 @@ import { queryKeys } from '../services/api/queryKeys';
 import { fetchSlots } from '../services/api/slots.service';
 import { fetchTips } from '../services/api/tips.service';
 import { markFairRemoved } from '../utils/fairGroups';
-import useAccount from './useAccount';
-import useServices from './useServices';
+import useAccount from './account/useAccount';
+import useServices from './common/useServices';
 
 /** A cached fair outlives its deletion on the server, since it leads to the student's notes. */
 async function loadFair({ httpClient, queryClient, serverClock }, fairId) {

@@ -6,12 +6,12 @@ import {
   listSlotOptions,
 } from '../utils/bookingRules';
 import { getFairPhase } from '../utils/fairTime';
+import useAccount from './account/useAccount';
+import useFairBookings from './booking/useFairBookings';
+import useSlotConfirmation from './booking/useSlotConfirmation';
+import useNow from './common/useNow';
+import useFairSubscription from './live/useFairSubscription';
 import { useDirectoryQuery, useFairQuery, useSlotsQuery, useStudentBookingsQuery } from './queries';
-import useAccount from './useAccount';
-import useFairBookings from './useFairBookings';
-import useFairSubscription from './useFairSubscription';
-import useNow from './useNow';
-import useSlotConfirmation from './useSlotConfirmation';
 
 export default function useBookTime({ fairId, employerId }) {
   const { user } = useAccount();

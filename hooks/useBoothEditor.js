@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { countPlacements } from '../utils/planBooths';
-import useBoothBlockTool from './useBoothBlockTool';
-import useBoothDraft from './useBoothDraft';
-import useDiscardGuard from './useDiscardGuard';
-import useSingleBoothTool from './useSingleBoothTool';
+import useDiscardGuard from './common/useDiscardGuard';
+import useBoothBlockTool from './floorPlan/useBoothBlockTool';
+import useBoothDraft from './floorPlan/useBoothDraft';
+import useSingleBoothTool from './floorPlan/useSingleBoothTool';
 
 /** The state of the booth editor for a loaded fair with a plan. `mode` is 'single' or 'block'. */
 export default function useBoothEditor({ fairId, employers, planSize, initialEmployerId }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { cancelBooking } from '../services/api/bookings.service';
+import useConfirmedMutation from './common/useConfirmedMutation';
 import { useFairQuery } from './queries';
-import useAttendance from './useAttendance';
-import useConfirmedMutation from './useConfirmedMutation';
-import { useBookingUpdateOptions, useEmployerBookingsQuery } from './useEmployerBookings';
-import useEvaluation from './useEvaluation';
+import useAttendance from './recruiter/useAttendance';
+import { useBookingUpdateOptions, useEmployerBookingsQuery } from './recruiter/useEmployerBookings';
+import useEvaluation from './recruiter/useEvaluation';
 
 export default function useCandidate({ fairId, bookingId }) {
   const { t } = useTranslation('recruiter', { keyPrefix: 'candidate' });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { countPlacements } from '../utils/planBooths';
-import useAnnouncementsQuery from './useAnnouncementsQuery';
-import useFairBooths from './useFairBooths';
-import useFairSave from './useFairSave';
-import useFairSubscription from './useFairSubscription';
-import useReportQuery from './useReportQuery';
+import useFairSave from './counselor/useFairSave';
+import useReportQuery from './counselor/useReportQuery';
+import useFairBooths from './floorPlan/useFairBooths';
+import useAnnouncementsQuery from './live/useAnnouncementsQuery';
+import useFairSubscription from './live/useFairSubscription';
 
 export default function useCounselorConsole(fairId) {
   const navigation = useNavigation();

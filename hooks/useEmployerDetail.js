@@ -5,13 +5,13 @@ import notesSlice from '../redux/slices/notes';
 import { showToast } from '../services/toast';
 import { findHeldBooking, findOfferRestriction } from '../utils/bookingRules';
 import { getFairPhase } from '../utils/fairTime';
+import useAccount from './account/useAccount';
+import useFairBookings from './booking/useFairBookings';
+import useNow from './common/useNow';
+import useServices from './common/useServices';
+import useFairPrefetch from './fair/useFairPrefetch';
+import useFairSubscription from './live/useFairSubscription';
 import { useDirectoryQuery, useFairQuery, useStudentBookingsQuery } from './queries';
-import useAccount from './useAccount';
-import useFairBookings from './useFairBookings';
-import useFairPrefetch from './useFairPrefetch';
-import useFairSubscription from './useFairSubscription';
-import useNow from './useNow';
-import useServices from './useServices';
 
 /** Returns `{ id, name }` from the student's own records, which outlive a directory item. */
 function useRecordedEmployer(employerId) {

@@ -11,12 +11,12 @@ import {
   convertToEmployerValues,
   employerSchema,
 } from '../utils/employerForm';
-import useApiMutation from './useApiMutation';
-import useDiscardGuard from './useDiscardGuard';
-import useEmployerSave from './useEmployerSave';
-import useFilePicker from './useFilePicker';
-import useForm from './useForm';
-import useSetupKeys from './useSetupKeys';
+import useApiMutation from './common/useApiMutation';
+import useDiscardGuard from './common/useDiscardGuard';
+import useFilePicker from './common/useFilePicker';
+import useForm from './common/useForm';
+import useEmployerSave from './counselor/useEmployerSave';
+import useSetupKeys from './counselor/useSetupKeys';
 
 /** Edits `employer`, or adds one to the fair if it is undefined. */
 export default function useEmployerEditor(fairId, employer) {

@@ -7,9 +7,9 @@ import { ROUTES } from '../constants/routes';
 import { importEmployers } from '../services/api/employerRoster.service';
 import { showToast } from '../services/toast';
 import { assignColumn, countChangedEmployers, getDisabledReason } from '../utils/importPreview';
-import useApiMutation from './useApiMutation';
-import useFilePicker from './useFilePicker';
-import useSetupKeys from './useSetupKeys';
+import useApiMutation from './common/useApiMutation';
+import useFilePicker from './common/useFilePicker';
+import useSetupKeys from './counselor/useSetupKeys';
 
 export default function useEmployerImport(fairId) {
   const navigation = useNavigation();

@@ -2,11 +2,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { filterEmployers } from '../utils/employerFilters';
+import useSearchText from './common/useSearchText';
+import useEmployerFilters from './fair/useEmployerFilters';
+import useEmployerSearch from './fair/useEmployerSearch';
+import useFairFavorites from './fair/useFairFavorites';
 import { useDirectoryQuery, useFairQuery } from './queries';
-import useEmployerFilters from './useEmployerFilters';
-import useEmployerSearch from './useEmployerSearch';
-import useFairFavorites from './useFairFavorites';
-import useSearchText from './useSearchText';
 
 const NO_EMPLOYERS = [];
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ROUTES } from '../constants/routes';
+import useSearchText from './common/useSearchText';
+import useEmployerSave from './counselor/useEmployerSave';
+import useEmployerSearch from './fair/useEmployerSearch';
 import { useDirectoryQuery, useFairQuery } from './queries';
-import useEmployerSave from './useEmployerSave';
-import useEmployerSearch from './useEmployerSearch';
-import useSearchText from './useSearchText';
 
 const NO_EMPLOYERS = [];
 

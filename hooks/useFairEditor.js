@@ -14,10 +14,10 @@ import {
   getShiftedEndDate,
 } from '../utils/fairForm';
 import { buildTimezoneOptions } from '../utils/timezoneOptions';
-import useDiscardGuard from './useDiscardGuard';
-import useFairSave from './useFairSave';
-import useForm from './useForm';
-import useServices from './useServices';
+import useDiscardGuard from './common/useDiscardGuard';
+import useForm from './common/useForm';
+import useServices from './common/useServices';
+import useFairSave from './counselor/useFairSave';
 
 /** Edits `fair`, or creates one if it is undefined. */
 export default function useFairEditor(fair) {

@@ -5,10 +5,10 @@ import { fetchFairs } from '../services/api/fairs.service';
 import { queryKeys } from '../services/api/queryKeys';
 import { groupFairsByPhase } from '../utils/fairGroups';
 import { filterByText } from '../utils/textSearch';
-import useNow from './useNow';
-import usePlannedFairs from './usePlannedFairs';
-import useSearchText from './useSearchText';
-import useServices from './useServices';
+import useNow from './common/useNow';
+import useSearchText from './common/useSearchText';
+import useServices from './common/useServices';
+import usePlannedFairs from './fair/usePlannedFairs';
 
 export default function useFairList() {
   const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../constants/routes';
 import { describeBookingsCsv } from '../services/api/exports.service';
+import useFileShare from './common/useFileShare';
+import useIsOnline from './common/useIsOnline';
+import useReportQuery from './counselor/useReportQuery';
 import { useFairQuery } from './queries';
-import useFileShare from './useFileShare';
-import useIsOnline from './useIsOnline';
-import useReportQuery from './useReportQuery';
 
 function findExportRestriction(report, isOnline) {
   if (!isOnline) return 'offline';

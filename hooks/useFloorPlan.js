@@ -2,9 +2,9 @@ import { useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { createVisitShapes } from '../utils/boothShapes';
 import { findBoothNear, findEmployerBooth } from '../utils/planBooths';
-import useDaySchedule from './useDaySchedule';
-import useFairBooths from './useFairBooths';
-import useFairFavorites from './useFairFavorites';
+import useDaySchedule from './booking/useDaySchedule';
+import useFairFavorites from './fair/useFairFavorites';
+import useFairBooths from './floorPlan/useFairBooths';
 
 /** A selection is `{ employerId, isCentered }` or null. */
 function useBoothSelection() {

@@ -7,12 +7,12 @@ import { uploadFloorPlan } from '../services/api/floorPlan.service';
 import { queryKeys } from '../services/api/queryKeys';
 import { showToast } from '../services/toast';
 import { countPlacements } from '../utils/planBooths';
-import useAbortController from './useAbortController';
-import useApiMutation from './useApiMutation';
-import useFairBooths from './useFairBooths';
-import useFilePicker from './useFilePicker';
-import useIsOnline from './useIsOnline';
-import useServices from './useServices';
+import useAbortController from './common/useAbortController';
+import useApiMutation from './common/useApiMutation';
+import useFilePicker from './common/useFilePicker';
+import useIsOnline from './common/useIsOnline';
+import useServices from './common/useServices';
+import useFairBooths from './floorPlan/useFairBooths';
 
 export default function useFloorPlanSetup(fairId) {
   const { t } = useTranslation('boothEditor');

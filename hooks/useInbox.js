@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { getNotificationKind } from '../constants/notificationKinds';
 import { ROUTES } from '../constants/routes';
 import { listInboxRows } from '../utils/inbox';
+import useAccount from './account/useAccount';
+import useNow from './common/useNow';
+import useServices from './common/useServices';
+import { openFairTab } from './fair/useFairNavigation';
+import useInboxEntries from './live/useInboxEntries';
+import useInboxReadMarker from './live/useInboxReadMarker';
 import { getFairQueryOptions } from './queries';
-import useAccount from './useAccount';
-import { openFairTab } from './useFairNavigation';
-import useInboxEntries from './useInboxEntries';
-import useInboxReadMarker from './useInboxReadMarker';
-import useNow from './useNow';
-import useServices from './useServices';
 
 /** A cancelled fair is missing from the result, unless the phone has a copy. */
 function useFairsById(fairIds) {

@@ -9,11 +9,11 @@ import { queryKeys } from '../services/api/queryKeys';
 import { showToast } from '../services/toast';
 import { getErrorMessage } from '../utils/errorMessages';
 import { buildInviteMessage } from '../utils/inviteMessage';
-import useAccount from './useAccount';
-import useApiMutation from './useApiMutation';
-import useConfirmedMutation from './useConfirmedMutation';
-import useSchoolEmployersQuery from './useSchoolEmployersQuery';
-import useServices from './useServices';
+import useAccount from './account/useAccount';
+import useApiMutation from './common/useApiMutation';
+import useConfirmedMutation from './common/useConfirmedMutation';
+import useServices from './common/useServices';
+import useSchoolEmployersQuery from './counselor/useSchoolEmployersQuery';
 
 /** Manages the recruiter codes of `employerId` or, without it, the codes for colleagues. */
 export default function useInviteCodes(employerId) {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes';
 import { selectExpiredUser } from '../redux/slices/account';
+import useAccount from './account/useAccount';
+import useDaySchedule from './booking/useDaySchedule';
+import useFairNavigation from './fair/useFairNavigation';
 import { useDirectoryQuery, useFairQuery, useStudentBookingsQuery } from './queries';
-import useAccount from './useAccount';
-import useDaySchedule from './useDaySchedule';
-import useFairNavigation from './useFairNavigation';
 
 export default function useMyDay(fairId) {
   const navigation = useNavigation();

@@ -5,10 +5,10 @@ import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import notesSlice from '../redux/slices/notes';
 import { resolveEmployer } from '../utils/notes';
+import useAutosave from './common/useAutosave';
+import useEmployerReferences from './fair/useEmployerReferences';
+import useRecordEditor from './offline/useRecordEditor';
 import { useDirectoryQuery } from './queries';
-import useAutosave from './useAutosave';
-import useEmployerReferences from './useEmployerReferences';
-import useRecordEditor from './useRecordEditor';
 
 const BLANK_VALUES = { text: '', followUpDone: false };
 

@@ -7,11 +7,11 @@ import {
   listNoteSubjects,
   NOTE_FILTERS,
 } from '../utils/notes';
+import useServices from './common/useServices';
+import useEmployerReferences from './fair/useEmployerReferences';
+import useFairNavigation from './fair/useFairNavigation';
+import useNoteRows from './fair/useNoteRows';
 import { useDirectoryQuery, useFairQuery } from './queries';
-import useEmployerReferences from './useEmployerReferences';
-import useFairNavigation from './useFairNavigation';
-import useNoteRows from './useNoteRows';
-import useServices from './useServices';
 
 export default function useNotes(fairId) {
   const { t } = useTranslation('notes');

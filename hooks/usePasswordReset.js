@@ -8,10 +8,10 @@ import {
 } from '../services/api/accounts.service';
 import { showToast } from '../services/toast';
 import { resetConfirmationSchema, resetRequestSchema } from '../utils/accountForms';
-import useApiMutation from './useApiMutation';
-import useForm from './useForm';
-import useServices from './useServices';
-import useSessionStart from './useSessionStart';
+import useSessionStart from './account/useSessionStart';
+import useApiMutation from './common/useApiMutation';
+import useForm from './common/useForm';
+import useServices from './common/useServices';
 
 export default function usePasswordReset() {
   const navigation = useNavigation();

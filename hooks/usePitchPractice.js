@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectPitch, setPitch } from '../redux/slices/preferences';
-import useAccount from './useAccount';
-import usePitchTimer from './usePitchTimer';
+import useAccount from './account/useAccount';
+import usePitchTimer from './fair/usePitchTimer';
 
 export default function usePitchPractice() {
   const dispatch = useDispatch();

@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes';
 import { selectExpiredUser } from '../redux/slices/account';
 import { queryKeys } from '../services/api/queryKeys';
-import useAccount from './useAccount';
-import useAuthNavigation from './useAuthNavigation';
-import useBookingDetour from './useBookingDetour';
-import useServices from './useServices';
+import useAccount from './account/useAccount';
+import useAuthNavigation from './account/useAuthNavigation';
+import useBookingDetour from './account/useBookingDetour';
+import useServices from './common/useServices';
 
 export default function useProfile() {
   const navigation = useNavigation();

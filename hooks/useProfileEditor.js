@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { updateProfile } from '../services/api/accounts.service';
 import { showToast } from '../services/toast';
 import { getEditableProfile, profileSchema } from '../utils/accountForms';
-import useAccount from './useAccount';
-import useDiscardGuard from './useDiscardGuard';
-import useForm from './useForm';
-import useProfileMutation from './useProfileMutation';
+import useAccount from './account/useAccount';
+import useProfileMutation from './account/useProfileMutation';
+import useDiscardGuard from './common/useDiscardGuard';
+import useForm from './common/useForm';
 
 export default function useProfileEditor() {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
+import useAccount from './account/useAccount';
+import useFairSubscription from './live/useFairSubscription';
 import { useDirectoryQuery, useFairQuery, useSlotsQuery } from './queries';
-import useAccount from './useAccount';
-import { useEmployerBookingsQuery } from './useEmployerBookings';
-import useFairSubscription from './useFairSubscription';
+import { useEmployerBookingsQuery } from './recruiter/useEmployerBookings';
 
 export default function useRecruiterConsole(fairId) {
   const { employerId, employerName } = useAccount().user;

@@ -4,11 +4,11 @@ import { ROUTES } from '../constants/routes';
 import { selectExpiredUser } from '../redux/slices/account';
 import { signIn } from '../services/api/accounts.service';
 import { signInSchema } from '../utils/accountForms';
-import useAuthNavigation from './useAuthNavigation';
-import useBookingDetour from './useBookingDetour';
-import useForm from './useForm';
-import useServices from './useServices';
-import useSessionStart from './useSessionStart';
+import useAuthNavigation from './account/useAuthNavigation';
+import useBookingDetour from './account/useBookingDetour';
+import useSessionStart from './account/useSessionStart';
+import useForm from './common/useForm';
+import useServices from './common/useServices';
 
 export default function useSignIn() {
   const { params } = useRoute();

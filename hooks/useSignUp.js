@@ -2,12 +2,12 @@ import { useRoute } from '@react-navigation/native';
 import { ROUTES } from '../constants/routes';
 import { signUp } from '../services/api/accounts.service';
 import { buildRegistration, signUpSchema } from '../utils/accountForms';
-import useAuthNavigation from './useAuthNavigation';
-import useBookingDetour from './useBookingDetour';
-import useDiscardGuard from './useDiscardGuard';
-import useForm from './useForm';
-import useServices from './useServices';
-import useSessionStart from './useSessionStart';
+import useAuthNavigation from './account/useAuthNavigation';
+import useBookingDetour from './account/useBookingDetour';
+import useSessionStart from './account/useSessionStart';
+import useDiscardGuard from './common/useDiscardGuard';
+import useForm from './common/useForm';
+import useServices from './common/useServices';
 
 export default function useSignUp() {
   const { params } = useRoute();

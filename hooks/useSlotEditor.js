@@ -10,12 +10,12 @@ import {
   getInitialSlotValues,
   listPreviewSlots,
 } from '../utils/slotForm';
-import useAccount from './useAccount';
-import useApiMutation from './useApiMutation';
-import useDiscardGuard from './useDiscardGuard';
-import useForm from './useForm';
-import useNow from './useNow';
-import useServices from './useServices';
+import useAccount from './account/useAccount';
+import useApiMutation from './common/useApiMutation';
+import useDiscardGuard from './common/useDiscardGuard';
+import useForm from './common/useForm';
+import useNow from './common/useNow';
+import useServices from './common/useServices';
 
 export default function useSlotEditor(fair, teamSlots) {
   const navigation = useNavigation();

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchAllBookings } from '../services/api/bookings.service';
 import { queryKeys } from '../services/api/queryKeys';
 import { groupByKey } from '../utils/grouping';
-import useAccount from './useAccount';
-import useServices from './useServices';
+import useAccount from './account/useAccount';
+import useServices from './common/useServices';
 
 /** `bookingGroups` holds the student's bookings at each fair, the latest fair first. */
 export default function useStudentDetail(studentId) {

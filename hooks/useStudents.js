@@ -5,11 +5,11 @@ import { ROUTES } from '../constants/routes';
 import { fetchBookingPage } from '../services/api/bookings.service';
 import { queryKeys } from '../services/api/queryKeys';
 import { fetchStudentPage } from '../services/api/students.service';
+import useAccount from './account/useAccount';
+import useResumeViewer from './account/useResumeViewer';
+import usePagedQuery from './common/usePagedQuery';
+import useSearchText from './common/useSearchText';
 import { useFairQuery } from './queries';
-import useAccount from './useAccount';
-import usePagedQuery from './usePagedQuery';
-import useResumeViewer from './useResumeViewer';
-import useSearchText from './useSearchText';
 
 // Longer than for a local search, because each applied text is a request.
 const SEARCH_DELAY_MS = 300;

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import FairTabBar from '../components/Fair/FairTabBar';
 import { ROUTES } from '../constants/routes';
-import { FairIdContext } from '../hooks/useFairId';
-import useFairPrefetch from '../hooks/useFairPrefetch';
-import useFairSubscription from '../hooks/useFairSubscription';
+import { FairIdContext } from '../hooks/fair/useFairId';
+import useFairPrefetch from '../hooks/fair/useFairPrefetch';
+import useFairSubscription from '../hooks/live/useFairSubscription';
 import EmployerListScreen from '../screens/EmployerListScreen';
 import FloorPlanScreen from '../screens/FloorPlanScreen';
 import MyDayScreen from '../screens/MyDayScreen';

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ROUTES } from '../constants/routes';
-import useAccount from '../hooks/useAccount';
+import useAccount from '../hooks/account/useAccount';
 import FairTabs from './FairTabs';
 import { getStackScreens } from './stackScreens';
 

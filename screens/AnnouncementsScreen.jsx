@@ -9,8 +9,8 @@ import {
   SectionTitle,
   StaleDataCallout,
 } from '../components/common';
+import useAnnouncementsQuery from '../hooks/live/useAnnouncementsQuery';
 import { useFairQuery } from '../hooks/queries';
-import useAnnouncementsQuery from '../hooks/useAnnouncementsQuery';
 
 export default function AnnouncementsScreen({ route }) {
   const { fairId } = route.params;

@@ -8,7 +8,7 @@ import {
   ScrollContent,
 } from '../components/common';
 import { ROUTES } from '../constants/routes';
-import useFairBooths from '../hooks/useFairBooths';
+import useFairBooths from '../hooks/floorPlan/useFairBooths';
 
 const NO_PLAN = { key: 'noPlan', icon: 'map-outline', routeName: ROUTES.floorPlanSetup };
 const NO_EMPLOYERS = {

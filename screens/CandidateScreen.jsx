@@ -12,8 +12,8 @@ import {
   ScrollContent,
   StaleDataCallout,
 } from '../components/common';
+import useIsOnline from '../hooks/common/useIsOnline';
 import useCandidate from '../hooks/useCandidate';
-import useIsOnline from '../hooks/useIsOnline';
 
 export default function CandidateScreen({ route }) {
   const { t } = useTranslation('recruiter');

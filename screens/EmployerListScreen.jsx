@@ -6,8 +6,8 @@ import EmployerRows from '../components/EmployerList/EmployerRows';
 import EmployerToolbar from '../components/EmployerList/EmployerToolbar';
 import FilterSheet from '../components/EmployerList/FilterSheet';
 import FairTabLayout from '../components/Fair/FairTabLayout';
+import useFairId from '../hooks/fair/useFairId';
 import useEmployerList from '../hooks/useEmployerList';
-import useFairId from '../hooks/useFairId';
 
 export default function EmployerListScreen() {
   const { t } = useTranslation('fairs');

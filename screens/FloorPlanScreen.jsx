@@ -3,7 +3,7 @@ import { LoadingSkeleton, QueryBoundary } from '../components/common';
 import FairTabLayout from '../components/Fair/FairTabLayout';
 import MissingPlan from '../components/FloorPlan/MissingPlan';
 import PublishedPlan from '../components/FloorPlan/PublishedPlan';
-import useFairId from '../hooks/useFairId';
+import useFairId from '../hooks/fair/useFairId';
 import useFloorPlan from '../hooks/useFloorPlan';
 
 export default function FloorPlanScreen() {

@@ -15,7 +15,7 @@ import UpNextCard from '../components/MyDay/UpNextCard';
 import VisitSection from '../components/MyDay/VisitSection';
 import ExactAlarmHint from '../components/Reminders/ExactAlarmHint';
 import ReminderPermissionCallout from '../components/Reminders/ReminderPermissionCallout';
-import useFairId from '../hooks/useFairId';
+import useFairId from '../hooks/fair/useFairId';
 import useMyDay from '../hooks/useMyDay';
 
 export default function MyDayScreen() {

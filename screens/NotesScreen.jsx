@@ -6,7 +6,7 @@ import EmployerPickerSheet from '../components/Notes/EmployerPickerSheet';
 import NoteGroupCard from '../components/Notes/NoteGroupCard';
 import NotesHeader from '../components/Notes/NotesHeader';
 import { CARD_GAP, SCREEN_MARGIN } from '../constants/theme';
-import useFairId from '../hooks/useFairId';
+import useFairId from '../hooks/fair/useFairId';
 import useNotes from '../hooks/useNotes';
 
 export default function NotesScreen() {

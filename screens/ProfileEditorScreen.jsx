@@ -11,7 +11,7 @@ import {
   ScrollContent,
 } from '../components/common';
 import OfflineAccountCallout from '../components/Profile/OfflineAccountCallout';
-import useIsOnline from '../hooks/useIsOnline';
+import useIsOnline from '../hooks/common/useIsOnline';
 import useProfileEditor from '../hooks/useProfileEditor';
 
 export default function ProfileEditorScreen() {

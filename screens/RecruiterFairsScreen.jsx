@@ -5,7 +5,7 @@ import HomeHeader from '../components/Home/HomeHeader';
 import OwnFairList from '../components/Home/OwnFairList';
 import PresenceSwitch from '../components/RecruiterFairs/PresenceSwitch';
 import { ROUTES } from '../constants/routes';
-import useAccount from '../hooks/useAccount';
+import useAccount from '../hooks/account/useAccount';
 
 export default function RecruiterFairsScreen({ navigation }) {
   const { t } = useTranslation('recruiter', { keyPrefix: 'home' });

@@ -11,8 +11,8 @@ import {
   StaleDataCallout,
 } from '../components/common';
 import ReaderRow from '../components/ResumeAccess/ReaderRow';
-import useNow from '../hooks/useNow';
-import useResumeAccessQuery from '../hooks/useResumeAccessQuery';
+import useResumeAccessQuery from '../hooks/account/useResumeAccessQuery';
+import useNow from '../hooks/common/useNow';
 import { formatTimestamp } from '../utils/fairTime';
 
 export default function ResumeAccessScreen() {

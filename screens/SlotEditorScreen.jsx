@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { LoadingSkeleton, QueryBoundary, ScreenLayout } from '../components/common';
 import SlotForm from '../components/SlotEditor/SlotForm';
+import useAccount from '../hooks/account/useAccount';
 import { useFairQuery, useSlotsQuery } from '../hooks/queries';
-import useAccount from '../hooks/useAccount';
 
 export default function SlotEditorScreen({ route }) {
   const { fairId } = route.params;

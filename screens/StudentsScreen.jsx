@@ -11,7 +11,7 @@ import LinkedBookingRow from '../components/Students/LinkedBookingRow';
 import PagedList from '../components/Students/PagedList';
 import StudentRow from '../components/Students/StudentRow';
 import StudentsToolbar from '../components/Students/StudentsToolbar';
-import useIsOnline from '../hooks/useIsOnline';
+import useIsOnline from '../hooks/common/useIsOnline';
 import useStudents from '../hooks/useStudents';
 
 export default function StudentsScreen({ route }) {

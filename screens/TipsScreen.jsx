@@ -11,7 +11,7 @@ import {
 import FairTabLayout from '../components/Fair/FairTabLayout';
 import ArticleList from '../components/Tips/ArticleList';
 import PitchCard from '../components/Tips/PitchCard';
-import useFairId from '../hooks/useFairId';
+import useFairId from '../hooks/fair/useFairId';
 import useTips from '../hooks/useTips';
 import { TIP_SECTIONS } from '../utils/tipArticles';
 

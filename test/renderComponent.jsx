@@ -1,7 +1,7 @@
 import { fireEvent, render } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import { lightTheme } from '../constants/theme';
-import { ServicesContext } from '../hooks/useServices';
+import { ServicesContext } from '../hooks/common/useServices';
 import '../localization/i18n';
 import { createFakeApi } from './api.fake';
 import { createFakeDevice } from './device.fake';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useIsOnline from '../../hooks/useIsOnline';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { Button, Callout, ErrorCallout } from '../common';
 
 /** Submits `form`, with the reason why it failed or would fail directly above it. */

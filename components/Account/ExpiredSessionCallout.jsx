@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useAuthNavigation from '../../hooks/useAuthNavigation';
-import useServices from '../../hooks/useServices';
+import useAuthNavigation from '../../hooks/account/useAuthNavigation';
+import useServices from '../../hooks/common/useServices';
 import { leaveExpiredSession } from '../../services/account/sessionLifecycle';
 import { Callout } from '../common';
 

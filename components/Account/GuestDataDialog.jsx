@@ -1,4 +1,4 @@
-import useGuestData from '../../hooks/useGuestData';
+import useGuestData from '../../hooks/account/useGuestData';
 import { ConfirmDialog } from '../common';
 
 /** Belongs to no screen, because a slow sign-in can succeed after its screen has closed. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useSchoolsQuery from '../../hooks/useSchoolsQuery';
+import useSchoolsQuery from '../../hooks/account/useSchoolsQuery';
 import { Callout, SelectField } from '../common';
 
 /**

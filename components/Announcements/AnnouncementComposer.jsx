@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useAnnouncementComposer from '../../hooks/useAnnouncementComposer';
-import useIsOnline from '../../hooks/useIsOnline';
+import useIsOnline from '../../hooks/common/useIsOnline';
+import useAnnouncementComposer from '../../hooks/counselor/useAnnouncementComposer';
 import {
   Button,
   ConfirmDialog,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useNow from '../../hooks/useNow';
+import useNow from '../../hooks/common/useNow';
 import { formatTimestamp } from '../../utils/fairTime';
 import { EmptyView, RowGroup } from '../common';
 import MessageRow from '../Inbox/MessageRow';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useIsOnline from '../../hooks/useIsOnline';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { Button, DisabledReason, ErrorCallout } from '../common';
 
 /** A booking step's button, under its `error`. It is disabled offline, with the reason. */

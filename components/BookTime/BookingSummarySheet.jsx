@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useAccount from '../../hooks/useAccount';
+import useAccount from '../../hooks/account/useAccount';
 import { formatAppointmentStart } from '../../utils/appointmentDates';
 import AppointmentSummary from '../Booking/AppointmentSummary';
 import { Callout, ListRow, Sheet, TextButton } from '../common';

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
+import useIsNarrowScreen from '../../hooks/common/useIsNarrowScreen';
 import { groupByFairDate } from '../../utils/appointmentDates';
 import { joinDetails } from '../../utils/text';
 import { InitialsAvatar, ListRow, SurfaceCard, Text } from '../common';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_BOOKINGS_PER_FAIR } from '../../constants/limits';
 import { ROUTES } from '../../constants/routes';
-import useFairNavigation from '../../hooks/useFairNavigation';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { EmptyView, ScrollContent } from '../common';
 
 // A restriction without a `tab` is one that Sign in or Profile lifts.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_BOOKINGS_PER_FAIR } from '../../constants/limits';
 import { ROUTES } from '../../constants/routes';
-import useFairNavigation from '../../hooks/useFairNavigation';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { formatAppointmentStart } from '../../utils/appointmentDates';
 import { groupByKey } from '../../utils/grouping';
 import { Callout, EmptyView, Tag, Text, WrapRow } from '../common';

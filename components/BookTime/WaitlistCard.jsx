@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useIsOnline from '../../hooks/useIsOnline';
-import useWaitlist from '../../hooks/useWaitlist';
+import useWaitlist from '../../hooks/booking/useWaitlist';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { EmptyView } from '../common';
 
 /** Offers the waitlist while none of `slotOptions` can be booked, and a way to leave it. */

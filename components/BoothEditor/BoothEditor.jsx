@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import useIsKeyboardVisible from '../../hooks/common/useIsKeyboardVisible';
 import useBoothEditor from '../../hooks/useBoothEditor';
-import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import { ConfirmDialog, IconButton, ScreenLayout, SegmentedControl } from '../common';
 import PlanPanel from '../PlanView/PlanPanel';
 import PlanStack from '../PlanView/PlanStack';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useCoordinateFields from '../../hooks/useCoordinateFields';
+import useCoordinateFields from '../../hooks/floorPlan/useCoordinateFields';
 import { RECTANGLE_FIELDS } from '../../utils/planGeometry';
 import { WrapRow } from '../common';
 import CompactField from './CompactField';

@@ -1,4 +1,4 @@
-import useVoiceOverAlert from '../../hooks/useVoiceOverAlert';
+import useVoiceOverAlert from '../../hooks/common/useVoiceOverAlert';
 import { Text } from '../common';
 
 /** The line under a row of CompactFields: the message of `error`, or else `hint`. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useIsOnline from '../../hooks/useIsOnline';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { Button, Callout, ErrorCallout } from '../common';
 
 /** `draft` is the result of useBoothDraft. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useIsOnline from '../../hooks/useIsOnline';
-import useNow from '../../hooks/useNow';
+import useIsOnline from '../../hooks/common/useIsOnline';
+import useNow from '../../hooks/common/useNow';
 import { isChangeable, isHeld } from '../../utils/bookingRules';
 import { formatTimestamp } from '../../utils/fairTime';
 import { Button, Callout } from '../common';

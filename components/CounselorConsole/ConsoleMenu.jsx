@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
-import useNow from '../../hooks/useNow';
+import useNow from '../../hooks/common/useNow';
 import { formatTimestamp } from '../../utils/fairTime';
 import { ListRow, RowGroup, SectionTitle } from '../common';
 import FairBookingSwitch from '../FairEditor/FairBookingSwitch';

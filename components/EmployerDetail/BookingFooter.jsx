@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ROUTES } from '../../constants/routes';
-import useFairNavigation from '../../hooks/useFairNavigation';
-import useIsOnline from '../../hooks/useIsOnline';
+import useIsOnline from '../../hooks/common/useIsOnline';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { formatBookedLabel } from '../../utils/employerLabels';
 import { Button, Text } from '../common';
 

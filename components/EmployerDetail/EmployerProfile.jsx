@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useFairNavigation from '../../hooks/useFairNavigation';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { isOnFloorPlan } from '../../utils/planGeometry';
 import { formatBooth, joinDetails } from '../../utils/text';
 import { Button, ButtonRow, Callout, Tag, Text } from '../common';

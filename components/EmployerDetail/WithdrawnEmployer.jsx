@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
-import useFairNavigation from '../../hooks/useFairNavigation';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { EmptyView, LoadingSkeleton } from '../common';
 import EmployerNotes from '../Notes/EmployerNotes';
 import EmployerHeading from './EmployerHeading';

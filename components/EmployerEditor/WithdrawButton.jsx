@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useEmployerWithdrawal from '../../hooks/useEmployerWithdrawal';
+import useEmployerWithdrawal from '../../hooks/counselor/useEmployerWithdrawal';
 import { Button, ConfirmDialog } from '../common';
 
 export default function WithdrawButton({ fairId, employer, onWithdrawn }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useFileShare from '../../hooks/useFileShare';
+import useFileShare from '../../hooks/common/useFileShare';
 import { IMPORT_TEMPLATE_PATH } from '../../services/api/employerRoster.service';
 import { Button, ListRow, RowGroup, SectionTitle } from '../common';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../constants/theme';
-import useQueryFreshness from '../../hooks/useQueryFreshness';
-import useUpdatedTime from '../../hooks/useUpdatedTime';
+import useQueryFreshness from '../../hooks/common/useQueryFreshness';
+import useUpdatedTime from '../../hooks/common/useUpdatedTime';
 import { StaleDataCallout, Text, WrapRow } from '../common';
 import BookingBanner from '../Fair/BookingBanner';
 

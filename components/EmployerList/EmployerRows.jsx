@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import useBookingStatus from '../../hooks/useBookingStatus';
-import useFairNavigation from '../../hooks/useFairNavigation';
+import useBookingStatus from '../../hooks/booking/useBookingStatus';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { CardSegment, VirtualList } from '../common';
 import EmployerRow from './EmployerRow';
 

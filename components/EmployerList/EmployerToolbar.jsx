@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CONTROL_RADIUS, SCREEN_MARGIN } from '../../constants/theme';
-import useEmployerFilters from '../../hooks/useEmployerFilters';
+import useEmployerFilters from '../../hooks/fair/useEmployerFilters';
 import { listActiveFilters } from '../../utils/employerFilters';
 import { formatGroupValue } from '../../utils/employerLabels';
 import { FilterChip, IconButton, SearchField } from '../common';

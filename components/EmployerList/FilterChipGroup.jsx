@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useFilterOptions from '../../hooks/useFilterOptions';
+import useFilterOptions from '../../hooks/fair/useFilterOptions';
 import { joinDetails } from '../../utils/text';
 import { FilterChip, Text, TextButton, WrapRow } from '../common';
 

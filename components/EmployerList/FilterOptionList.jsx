@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useFilterOptions from '../../hooks/useFilterOptions';
+import useFilterOptions from '../../hooks/fair/useFilterOptions';
 import { ChoiceList, Text } from '../common';
 
 /** The page of the filter sheet that lists every option of `group`, with a search field. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import useEmployerFilters from '../../hooks/useEmployerFilters';
-import useFairFavorites from '../../hooks/useFairFavorites';
-import useFairId from '../../hooks/useFairId';
+import useEmployerFilters from '../../hooks/fair/useEmployerFilters';
+import useFairFavorites from '../../hooks/fair/useFairFavorites';
+import useFairId from '../../hooks/fair/useFairId';
 import { filterEmployers } from '../../utils/employerFilters';
 import { joinDetails } from '../../utils/text';
 import { ListRow, SwitchRow } from '../common';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useEmployerFilters from '../../hooks/useEmployerFilters';
+import useEmployerFilters from '../../hooks/fair/useEmployerFilters';
 import { Button, Sheet, TextButton } from '../common';
 import FilterOptionList from './FilterOptionList';
 import FilterOverview from './FilterOverview';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useEmployerReuse from '../../hooks/useEmployerReuse';
+import useEmployerReuse from '../../hooks/counselor/useEmployerReuse';
 import {
   Button,
   ChoiceList,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useNow from '../../hooks/useNow';
+import useNow from '../../hooks/common/useNow';
 import { getFairPhase } from '../../utils/fairTime';
 import { Callout } from '../common';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import useNow from '../../hooks/common/useNow';
 import { useFairQuery } from '../../hooks/queries';
-import useNow from '../../hooks/useNow';
 import { formatFairSchedule } from '../../utils/fairTime';
 import { ScreenLayout } from '../common';
 import InboxButton from '../Inbox/InboxButton';

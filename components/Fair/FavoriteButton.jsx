@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useFavoriteToggle from '../../hooks/useFavoriteToggle';
+import useFavoriteToggle from '../../hooks/fair/useFavoriteToggle';
 import { IconButton } from '../common';
 
 /** Subscribes to its own favorite, so that a toggle re-renders no other row of a list. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useFairDeletion from '../../hooks/useFairDeletion';
+import useFairDeletion from '../../hooks/counselor/useFairDeletion';
 import { Button, ConfirmDialog } from '../common';
 
 export default function DeleteFairButton({ fair, onDeleted }) {

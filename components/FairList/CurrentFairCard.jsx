@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../constants/routes';
-import useFairBookings from '../../hooks/useFairBookings';
-import useFairNavigation from '../../hooks/useFairNavigation';
+import useFairBookings from '../../hooks/booking/useFairBookings';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { findNextBooking, formatCountdown } from '../../utils/appointmentTime';
 import { formatFairSchedule } from '../../utils/fairTime';
 import { joinDetails } from '../../utils/text';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import useNow from '../../hooks/useNow';
+import useNow from '../../hooks/common/useNow';
 import { listChartDays } from '../../utils/fairReport';
 import { formatIsoDate, formatShortDate, isMultiDayFair } from '../../utils/fairTime';
 import { SegmentedControl, Text } from '../common';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../constants/theme';
-import useFairNavigation from '../../hooks/useFairNavigation';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { EmptyView, StaleDataCallout } from '../common';
 import BoothList from '../PlanView/BoothList';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import usePlanImage from '../../hooks/usePlanImage';
+import usePlanImage from '../../hooks/floorPlan/usePlanImage';
 import { createBoothShapes } from '../../utils/boothShapes';
 import { Button, ProgressMeter, SurfaceCard, Text, WrapRow } from '../common';
 import PlanDrawing from '../PlanView/PlanDrawing';

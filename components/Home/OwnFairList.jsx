@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
+import useNow from '../../hooks/common/useNow';
+import useServices from '../../hooks/common/useServices';
 import { useOwnFairsQuery } from '../../hooks/queries';
-import useNow from '../../hooks/useNow';
-import useServices from '../../hooks/useServices';
 import { groupFairsByPhase } from '../../utils/fairGroups';
 import {
   ListRow,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ROUTES } from '../../constants/routes';
-import useInboxEntries from '../../hooks/useInboxEntries';
+import useInboxEntries from '../../hooks/live/useInboxEntries';
 import { IconButton, Text } from '../common';
 
 const MAX_SHOWN_COUNT = 9;

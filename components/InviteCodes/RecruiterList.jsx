@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useEmployerRecruiters from '../../hooks/useEmployerRecruiters';
+import useEmployerRecruiters from '../../hooks/counselor/useEmployerRecruiters';
 import { joinDetails } from '../../utils/text';
 import {
   ConfirmDialog,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import useNoteCountText from '../../hooks/useNoteCountText';
+import useNoteCountText from '../../hooks/fair/useNoteCountText';
 import { getEndTime } from '../../utils/appointmentTime';
 import { isHeld } from '../../utils/bookingRules';
 import { formatTime } from '../../utils/fairTime';

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import useAppointmentActions from '../../hooks/useAppointmentActions';
-import useNow from '../../hooks/useNow';
+import useAppointmentActions from '../../hooks/booking/useAppointmentActions';
+import useNow from '../../hooks/common/useNow';
 import { formatAppointmentStart, groupByFairDate } from '../../utils/appointmentDates';
 import { ConfirmDialog, RowGroup, SectionTitle } from '../common';
 import AppointmentRow from './AppointmentRow';

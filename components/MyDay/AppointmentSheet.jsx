@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useFairNavigation from '../../hooks/useFairNavigation';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { isOnFloorPlan } from '../../utils/planGeometry';
 import AppointmentSummary from '../Booking/AppointmentSummary';
 import { Button, ButtonRow, DisabledReason, Sheet } from '../common';

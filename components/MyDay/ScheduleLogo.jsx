@@ -1,4 +1,4 @@
-import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
+import useIsNarrowScreen from '../../hooks/common/useIsNarrowScreen';
 import { EmployerLogo } from '../common';
 
 /** A schedule row's logo. On a narrow screen, the name gets its width instead. */

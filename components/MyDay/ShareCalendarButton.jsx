@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useFileShare from '../../hooks/useFileShare';
+import useFileShare from '../../hooks/common/useFileShare';
 import { IconButton } from '../common';
 
 export default function ShareCalendarButton({ fair }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import useFairNavigation from '../../hooks/useFairNavigation';
-import useNow from '../../hooks/useNow';
+import useNow from '../../hooks/common/useNow';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { findNextBooking, formatCountdown } from '../../utils/appointmentTime';
 import { formatTimestamp } from '../../utils/fairTime';
 import { isOnFloorPlan } from '../../utils/planGeometry';

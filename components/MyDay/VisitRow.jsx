@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 import Sortable from 'react-native-sortables';
 import { CARD_PADDING, CARD_RADIUS, TOUCH_TARGET } from '../../constants/theme';
-import useNoteCountText from '../../hooks/useNoteCountText';
+import useNoteCountText from '../../hooks/fair/useNoteCountText';
 import { formatBooth, joinDetails } from '../../utils/text';
 import { Icon, ListRow, Text } from '../common';
 import ScheduleLogo from './ScheduleLogo';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useNoteCountText from '../../hooks/useNoteCountText';
+import useNoteCountText from '../../hooks/fair/useNoteCountText';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../common';
 import FavoriteButton from '../Fair/FavoriteButton';

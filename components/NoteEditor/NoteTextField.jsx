@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
-import useSaveFailure from '../../hooks/useSaveFailure';
+import useSaveFailure from '../../hooks/offline/useSaveFailure';
 import { Text, TextField } from '../common';
 
 const COUNTER_START_LENGTH = MAX_NOTE_LENGTH - 200;

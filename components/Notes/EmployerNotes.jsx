@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useNoteRows from '../../hooks/useNoteRows';
+import useNoteRows from '../../hooks/fair/useNoteRows';
 import { sortNotes } from '../../utils/notes';
 import { RowGroup, SectionTitle } from '../common';
 import NoteRow from './NoteRow';

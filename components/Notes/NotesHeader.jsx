@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../constants/theme';
-import useQueryFreshness from '../../hooks/useQueryFreshness';
+import useQueryFreshness from '../../hooks/common/useQueryFreshness';
 import { Callout } from '../common';
 import ExpiredOwnerCallout from './ExpiredOwnerCallout';
 import NoEmployersCallout from './NoEmployersCallout';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useSaveFailure from '../../hooks/useSaveFailure';
+import useSaveFailure from '../../hooks/offline/useSaveFailure';
 import { Callout } from '../common';
 
 /** Warns while the phone refuses to store changes. Otherwise renders `fallback`. */

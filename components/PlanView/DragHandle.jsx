@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TOUCH_TARGET } from '../../constants/theme';
-import useServices from '../../hooks/useServices';
+import useServices from '../../hooks/common/useServices';
 import { dragRectangle, scaleRectangle } from '../../utils/planGeometry';
 
 // Shorter than the distance at which the plan starts to pan, so a drag on a handle wins.

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { CARD_PADDING, CARD_RADIUS } from '../../constants/theme';
-import useSurfaceStyle from '../../hooks/useSurfaceStyle';
+import useSurfaceStyle from '../../hooks/common/useSurfaceStyle';
 
 /** The card under a PlanView. It scrolls when large text or the keyboard leaves too little room. */
 export default function PlanPanel({ children, ...scrollViewProps }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import useAccountDeletion from '../../hooks/useAccountDeletion';
-import useIsOnline from '../../hooks/useIsOnline';
-import useSignOut from '../../hooks/useSignOut';
+import useAccountDeletion from '../../hooks/account/useAccountDeletion';
+import useSignOut from '../../hooks/account/useSignOut';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { ConfirmDialog, ListRow, RowGroup } from '../common';
 
 export default function AccountActions({ isSessionExpired }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useResumeDeletion from '../../hooks/useResumeDeletion';
-import useResumeViewer from '../../hooks/useResumeViewer';
+import useResumeDeletion from '../../hooks/account/useResumeDeletion';
+import useResumeViewer from '../../hooks/account/useResumeViewer';
 import { formatShortDate } from '../../utils/fairTime';
 import { formatFileSize } from '../../utils/text';
 import { Button, ButtonRow, ConfirmDialog, IconTile, ListRow } from '../common';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes';
-import useFairNavigation from '../../hooks/useFairNavigation';
-import useNow from '../../hooks/useNow';
+import useNow from '../../hooks/common/useNow';
+import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { formatTimestamp } from '../../utils/fairTime';
 import { joinDetails } from '../../utils/text';
 import { EmployerLogo, ListRow, RowGroup, Sheet, Text } from '../common';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useGuestData from '../../hooks/useGuestData';
+import useGuestData from '../../hooks/account/useGuestData';
 import { ListRow, RowGroup } from '../common';
 
 export default function GuestDataRow() {

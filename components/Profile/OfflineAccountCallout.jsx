@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useIsOnline from '../../hooks/useIsOnline';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { Callout } from '../common';
 
 /** Says why the account's controls are disabled. Renders nothing while online. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_RESUME_BYTES } from '../../constants/limits';
-import useIsOnline from '../../hooks/useIsOnline';
-import useResumeUpload from '../../hooks/useResumeUpload';
+import useResumeUpload from '../../hooks/account/useResumeUpload';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatFileSize } from '../../utils/text';
 import {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import useCounselorSharing from '../../hooks/useCounselorSharing';
-import useIsOnline from '../../hooks/useIsOnline';
-import useNow from '../../hooks/useNow';
-import useResumeAccessQuery from '../../hooks/useResumeAccessQuery';
+import useCounselorSharing from '../../hooks/account/useCounselorSharing';
+import useResumeAccessQuery from '../../hooks/account/useResumeAccessQuery';
+import useIsOnline from '../../hooks/common/useIsOnline';
+import useNow from '../../hooks/common/useNow';
 import { formatEmployerAccess, formatLatestAccess } from '../../utils/accountText';
 import { ListRow, RowGroup, SectionTitle, SwitchRow } from '../common';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
+import useIsNarrowScreen from '../../hooks/common/useIsNarrowScreen';
 import { isChangeable, isHeld } from '../../utils/bookingRules';
 import { getSharedResume, getStudentName } from '../../utils/candidates';
 import BookingStateTag from '../Booking/BookingStateTag';

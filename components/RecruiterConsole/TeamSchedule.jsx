@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useTeamSchedule from '../../hooks/useTeamSchedule';
+import useTeamSchedule from '../../hooks/recruiter/useTeamSchedule';
 import { Button, ConfirmDialog, DisabledReason, ScreenLayout, VirtualList } from '../common';
 import ExportButton from './ExportButton';
 import ScheduleHeader from './ScheduleHeader';

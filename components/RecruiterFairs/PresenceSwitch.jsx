@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import usePresence from '../../hooks/usePresence';
+import usePresence from '../../hooks/recruiter/usePresence';
 import { SwitchRow } from '../common';
 
 export default function PresenceSwitch({ fairId }) {

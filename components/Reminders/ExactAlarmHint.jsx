@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import usePushPermissionQuery from '../../hooks/usePushPermissionQuery';
-import useServices from '../../hooks/useServices';
+import useServices from '../../hooks/common/useServices';
+import usePushPermissionQuery from '../../hooks/live/usePushPermissionQuery';
 import { ListRow, RowGroup } from '../common';
 
 const ANDROID_14_API_LEVEL = 34;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import usePushPermissionQuery from '../../hooks/usePushPermissionQuery';
-import useServices from '../../hooks/useServices';
+import useServices from '../../hooks/common/useServices';
+import usePushPermissionQuery from '../../hooks/live/usePushPermissionQuery';
 import { Callout } from '../common';
 
 /** Renders nothing unless the notification permission is denied. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../constants/theme';
-import useIsOnline from '../../hooks/useIsOnline';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { Button, IconButton } from '../common';
 
 /** Opens `resume` (`{ id, fileName }`) through `viewer`, the screen's `useResumeViewer`. */

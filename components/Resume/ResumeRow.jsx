@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import useIsOnline from '../../hooks/useIsOnline';
-import useResumeViewer from '../../hooks/useResumeViewer';
+import useResumeViewer from '../../hooks/account/useResumeViewer';
+import useIsOnline from '../../hooks/common/useIsOnline';
 import { ListRow } from '../common';
 
 /** A student's `resume` (`{ id, fileName }` or null), as a recruiter or counselor sees it. */

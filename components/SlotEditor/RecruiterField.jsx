@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useAccount from '../../hooks/useAccount';
-import useRecruitersQuery from '../../hooks/useRecruitersQuery';
+import useAccount from '../../hooks/account/useAccount';
+import useRecruitersQuery from '../../hooks/recruiter/useRecruitersQuery';
 import { SectionBoundary, SelectField } from '../common';
 
 /** Offers the signed-in recruiter at once, and the teammates when they have loaded. */

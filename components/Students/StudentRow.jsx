@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import useIsNarrowScreen from '../../hooks/useIsNarrowScreen';
+import useIsNarrowScreen from '../../hooks/common/useIsNarrowScreen';
 import { InitialsAvatar, ListRow, Tag, WrapRow } from '../common';
 import ResumeButton from '../Resume/ResumeButton';
 

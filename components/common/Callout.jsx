@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import useVoiceOverAlert from '../../hooks/useVoiceOverAlert';
+import useVoiceOverAlert from '../../hooks/common/useVoiceOverAlert';
 import Icon from './Icon';
 import Text from './Text';
 import TextButton from './TextButton';
@@ -54,5 +54,5 @@ export default function Callout({
 const styles = StyleSheet.create({
   callout: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: 16, borderWidth: 1 },
   texts: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginBottom: -12, marginTop: -4 },
+  action: { alignSelf: 'flex-start', paddingVertical: 12, marginBottom: -12, marginTop: -4 },
 });

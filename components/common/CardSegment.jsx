@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { CARD_PADDING, CARD_RADIUS } from '../../constants/theme';
-import useSurfaceStyle from '../../hooks/useSurfaceStyle';
+import useSurfaceStyle from '../../hooks/common/useSurfaceStyle';
 
 /** One row of a VirtualList. Consecutive segments look like a single RowGroup. */
 export default function CardSegment({ isFirst, isLast, children }) {

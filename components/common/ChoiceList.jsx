@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import useSearchText from '../../hooks/useSearchText';
+import useSearchText from '../../hooks/common/useSearchText';
 import { filterByText } from '../../utils/textSearch';
 import ChoiceRow from './ChoiceRow';
 import NoMatchView from './NoMatchView';

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
-import useServices from '../../hooks/useServices';
+import useServices from '../../hooks/common/useServices';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
 import Text from './Text';

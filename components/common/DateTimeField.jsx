@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import useServices from '../../hooks/useServices';
+import useServices from '../../hooks/common/useServices';
 import { describeWallClock } from '../../utils/wallClock';
 import Button from './Button';
 import ButtonField from './ButtonField';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import useServices from '../../hooks/useServices';
+import useServices from '../../hooks/common/useServices';
 import InitialsAvatar from './InitialsAvatar';
 
 /** Shows the initials of `name` until the image at `logoUrl`, if there is one, has loaded. */

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CONTROL_RADIUS } from '../../constants/theme';
-import useSurfaceStyle from '../../hooks/useSurfaceStyle';
-import useVoiceOverAlert from '../../hooks/useVoiceOverAlert';
+import useSurfaceStyle from '../../hooks/common/useSurfaceStyle';
+import useVoiceOverAlert from '../../hooks/common/useVoiceOverAlert';
 import Text from './Text';
 
 /** The label, box and message that every field shares. `error` replaces `hint`. */

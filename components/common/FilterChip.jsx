@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import useSurfaceStyle from '../../hooks/useSurfaceStyle';
+import useSurfaceStyle from '../../hooks/common/useSurfaceStyle';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';

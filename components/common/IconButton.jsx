@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../constants/theme';
-import useSurfaceStyle from '../../hooks/useSurfaceStyle';
+import useSurfaceStyle from '../../hooks/common/useSurfaceStyle';
 import Icon from './Icon';
 import Touchable from './Touchable';
 

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { CARD_GAP, CONTENT_INSETS } from '../../constants/theme';
-import useFocusedInputReveal from '../../hooks/useFocusedInputReveal';
-import usePullToRefresh from '../../hooks/usePullToRefresh';
+import useFocusedInputReveal from '../../hooks/common/useFocusedInputReveal';
+import usePullToRefresh from '../../hooks/common/usePullToRefresh';
 
 const CONTENT_STYLE = { ...CONTENT_INSETS, gap: CARD_GAP };
 

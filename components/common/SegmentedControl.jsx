@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../constants/theme';
-import useEqualColumns, { getColumnStyle } from '../../hooks/useEqualColumns';
+import useEqualColumns, { getColumnStyle } from '../../hooks/common/useEqualColumns';
 import Text from './Text';
 import Touchable from './Touchable';
 

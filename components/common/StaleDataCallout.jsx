@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useQueryFreshness from '../../hooks/useQueryFreshness';
-import useUpdatedTime from '../../hooks/useUpdatedTime';
+import useQueryFreshness from '../../hooks/common/useQueryFreshness';
+import useUpdatedTime from '../../hooks/common/useUpdatedTime';
 import Callout from './Callout';
 
 /** Says how old the data of `query` is while it cannot be refreshed. Otherwise renders `fallback`. */

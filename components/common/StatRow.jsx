@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useEqualColumns, { getColumnStyle } from '../../hooks/useEqualColumns';
+import useEqualColumns, { getColumnStyle } from '../../hooks/common/useEqualColumns';
 import Text from './Text';
 
 const MIN_COLUMN_GAP = 8;

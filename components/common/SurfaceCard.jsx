@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CARD_PADDING, CARD_RADIUS } from '../../constants/theme';
-import useSurfaceStyle from '../../hooks/useSurfaceStyle';
+import useSurfaceStyle from '../../hooks/common/useSurfaceStyle';
 
 export default function SurfaceCard({ style, ...viewProps }) {
   const { cardShadow } = useTheme();

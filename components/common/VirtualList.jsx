@@ -1,6 +1,6 @@
 import { RefreshControl } from 'react-native';
 import { CONTENT_INSETS } from '../../constants/theme';
-import usePullToRefresh from '../../hooks/usePullToRefresh';
+import usePullToRefresh from '../../hooks/common/usePullToRefresh';
 import GuardedFlashList from './GuardedFlashList';
 
 // With position maintenance on, clearing a search scrolls the list to its end.

@@ -1,8 +1,0 @@
-import { useEffect } from 'react';
-import useServices from './useServices';
-
-export default function useRecordSync() {
-  const { recordSync } = useServices();
-
-  useEffect(() => recordSync.startAutomaticSync(), [recordSync]);
-}

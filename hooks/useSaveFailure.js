@@ -1,8 +1,0 @@
-import { useSyncExternalStore } from 'react';
-import useServices from './useServices';
-
-/** Returns whether the phone's storage has refused the latest favorites, notes or settings. */
-export default function useSaveFailure() {
-  const { stateStorage } = useServices();
-  return useSyncExternalStore(stateStorage.subscribe, stateStorage.hasWriteFailed);
-}
