@@ -1,6 +1,7 @@
 // The server reads that several screens share.
 
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { fetchAllBookings } from '../services/api/bookings.service';
 import { fetchDirectory, fetchFair, fetchOwnFairs } from '../services/api/fairs.service';
 import { queryKeys } from '../services/api/queryKeys';
@@ -54,8 +55,13 @@ export function useDirectoryQuery(fairId) {
   });
 }
 
+/** The server sends an employer's slot changes only to the phones that display those slots. */
 export function useSlotsQuery(fairId, employerId) {
-  const { httpClient } = useServices();
+  const { httpClient, liveUpdates } = useServices();
+  useEffect(
+    () => liveUpdates.subscribeToEvents({ fairId, employerId }),
+    [employerId, fairId, liveUpdates],
+  );
   return useQuery({
     queryKey: queryKeys.slots(fairId, employerId),
     queryFn: () => fetchSlots(httpClient, { fairId, employerId }),

@@ -8,6 +8,7 @@ class FakeSocket {
   createdAt = Date.now();
   sentMessages = [];
   fairIds = new Set();
+  slotEmployerIds = new Set();
   userId = null;
 
   constructor(url, handleMessage) {
@@ -44,17 +45,18 @@ class FakeSocket {
 export function createFakeSocketServer(api) {
   const { database } = api;
 
-  function handleMessage(socket, { type, token, fairId }) {
+  function handleMessage(socket, { type, token, fairId, employerId }) {
     if (!server.isResponsive) return;
+    const subscribedIds = employerId ? socket.slotEmployerIds : socket.fairIds;
     if (type === 'authenticate') {
       socket.userId = database.userIdsByToken.get(token);
       if (socket.userId) socket.deliverEvent({ type: 'authenticated' });
       else socket.close(CLOSE_CODE_UNAUTHENTICATED);
     } else if (type === 'subscribe') {
-      socket.fairIds.add(fairId);
-      socket.deliverEvent({ type: 'subscribed', fairId });
+      subscribedIds.add(employerId ?? fairId);
+      socket.deliverEvent({ type: 'subscribed', fairId, employerId });
     } else if (type === 'unsubscribe') {
-      socket.fairIds.delete(fairId);
+      subscribedIds.delete(employerId ?? fairId);
     } else if (type === 'ping') {
       socket.deliverEvent({ type: 'pong' });
     } else {
@@ -85,6 +87,12 @@ export function createFakeSocketServer(api) {
 
     publishToFair: (fair, event) =>
       publishEvent((socket) => socket.fairIds.has(fair.id), { ...event, fairId: fair.id }),
+    publishSlotChange: (fair, employerId) =>
+      publishEvent((socket) => socket.slotEmployerIds.has(employerId), {
+        type: 'slots_changed',
+        fairId: fair.id,
+        employerId,
+      }),
     publishToUser: (user, event) => publishEvent((socket) => socket.userId === user.id, event),
 
     /** Like the server, sends nothing to a user without a push token. */

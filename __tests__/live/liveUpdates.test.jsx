@@ -20,7 +20,7 @@ describe('events', () => {
     const { device } = await scenario.openBookTime(employer);
 
     database.addBooking(slots[0], database.addStudent());
-    device.socketServer.publishToFair(fair, { type: 'slots_changed', employerId: employer.id });
+    device.socketServer.publishSlotChange(fair, employer.id);
     await waitForLiveUpdate();
 
     expect(querySlot('11:00 AM')).toBeNull();

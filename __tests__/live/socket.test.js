@@ -11,7 +11,7 @@ const getSocket = () => server.getOpenSockets()[0];
 const signIn = (user = student) => signInRuntime(runtime, api, user);
 
 async function subscribeToFair(fairId = 'fair-1') {
-  const unsubscribe = runtime.liveUpdates.subscribeToFair(fairId);
+  const unsubscribe = runtime.liveUpdates.subscribeToEvents({ fairId });
   await settleRuntime();
   return unsubscribe;
 }

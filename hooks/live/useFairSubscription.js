@@ -6,7 +6,7 @@ export default function useFairSubscription(fairId) {
   const { liveUpdates } = useServices();
 
   useEffect(
-    () => (fairId ? liveUpdates.subscribeToFair(fairId) : undefined),
+    () => (fairId ? liveUpdates.subscribeToEvents({ fairId }) : undefined),
     [fairId, liveUpdates],
   );
 }

@@ -8,27 +8,31 @@ const BROADCAST_JITTER_MS = 2500;
 export function createEventHandlers({ store, push }, { scheduleRefetch, refetchNow }) {
   const getOwnerId = () => selectOwnerId(store.getState());
   const refetchWithJitter = (keys) => scheduleRefetch(keys, BROADCAST_JITTER_MS);
+  const getDirectoryKeys = (fairId) => [
+    queryKeys.fairDetail(fairId),
+    queryKeys.directory(fairId),
+    queryKeys.report(getOwnerId(), fairId),
+  ];
 
   return {
     // These two confirm that events flow from now on. Any event before that was missed.
     authenticated: () =>
       refetchNow([queryKeys.bookings(getOwnerId()), queryKeys.notifications(getOwnerId())]),
-    subscribed: ({ fairId }) =>
-      refetchNow([queryKeys.fair(fairId), queryKeys.report(getOwnerId(), fairId)]),
+    subscribed: ({ fairId, employerId }) =>
+      refetchNow(
+        employerId
+          ? [queryKeys.slots(fairId, employerId)]
+          : [...getDirectoryKeys(fairId), queryKeys.announcements(fairId)],
+      ),
 
     directory_changed: ({ fairId }) =>
       refetchWithJitter([
-        queryKeys.fairDetail(fairId),
-        queryKeys.directory(fairId),
+        ...getDirectoryKeys(fairId),
         queryKeys.fairList(),
         queryKeys.ownFairs(getOwnerId()),
-        queryKeys.report(getOwnerId(), fairId),
       ]),
     slots_changed: ({ fairId, employerId }) =>
-      refetchWithJitter([
-        queryKeys.slots(fairId, employerId),
-        queryKeys.report(getOwnerId(), fairId),
-      ]),
+      refetchWithJitter([queryKeys.slots(fairId, employerId)]),
     announcements_changed: ({ fairId }) => refetchWithJitter([queryKeys.announcements(fairId)]),
 
     // An announcement sends this event to all its recipients at once.

@@ -13,7 +13,7 @@ export function createLiveUpdates(services) {
   const { apiUrl, createSocket, queryClient, session, store } = services;
   const refetchScheduler = createRefetchScheduler(queryClient);
   const handlersByType = createEventHandlers(services, refetchScheduler);
-  const subscriberCountsByFairId = new Map();
+  const subscriptionsByKey = new Map();
   let isStarted = false;
   let connectionState = { isNeeded: false, token: null };
 
@@ -23,8 +23,8 @@ export function createLiveUpdates(services) {
     onOpen() {
       const { token } = connectionState;
       if (token) connection.sendMessage({ type: 'authenticate', token });
-      for (const fairId of subscriberCountsByFairId.keys()) {
-        connection.sendMessage({ type: 'subscribe', fairId });
+      for (const { ids } of subscriptionsByKey.values()) {
+        connection.sendMessage({ type: 'subscribe', ...ids });
       }
     },
     onMessage: (message) => handlersByType[message.type]?.(message),
@@ -39,7 +39,7 @@ export function createLiveUpdates(services) {
 
   function updateConnection() {
     const token = selectUser(store.getState()) ? session.getToken() : null;
-    const expectsEvents = token !== null || subscriberCountsByFairId.size > 0;
+    const expectsEvents = token !== null || subscriptionsByKey.size > 0;
     const isNeeded =
       isStarted && expectsEvents && focusManager.isFocused() && onlineManager.isOnline();
     if (isNeeded === connectionState.isNeeded && token === connectionState.token) return;
@@ -49,21 +49,21 @@ export function createLiveUpdates(services) {
     if (isNeeded) connection.connect();
   }
 
-  function addSubscriber(fairId) {
-    const subscriberCount = subscriberCountsByFairId.get(fairId) ?? 0;
-    subscriberCountsByFairId.set(fairId, subscriberCount + 1);
-    if (subscriberCount === 0) connection.sendMessage({ type: 'subscribe', fairId });
+  function addSubscriber(key, ids) {
+    if (!subscriptionsByKey.has(key)) {
+      subscriptionsByKey.set(key, { ids, subscriberCount: 0 });
+      connection.sendMessage({ type: 'subscribe', ...ids });
+    }
+    subscriptionsByKey.get(key).subscriberCount += 1;
     updateConnection();
   }
 
-  function removeSubscriber(fairId) {
-    const subscriberCount = subscriberCountsByFairId.get(fairId);
-    if (subscriberCount > 1) {
-      subscriberCountsByFairId.set(fairId, subscriberCount - 1);
-      return;
-    }
-    subscriberCountsByFairId.delete(fairId);
-    connection.sendMessage({ type: 'unsubscribe', fairId });
+  function removeSubscriber(key) {
+    const subscription = subscriptionsByKey.get(key);
+    subscription.subscriberCount -= 1;
+    if (subscription.subscriberCount > 0) return;
+    subscriptionsByKey.delete(key);
+    connection.sendMessage({ type: 'unsubscribe', ...subscription.ids });
     updateConnection();
   }
 
@@ -86,10 +86,14 @@ export function createLiveUpdates(services) {
       };
     },
 
-    /** Returns the unsubscribe function. A fair stays subscribed until its last caller leaves. */
-    subscribeToFair(fairId) {
-      addSubscriber(fairId);
-      return () => removeSubscriber(fairId);
+    /**
+     * `ids` is `{ fairId }` for a fair's events, or `{ fairId, employerId }` for that employer's
+     * slots. Returns the unsubscribe function. A subscription lasts until its last caller leaves.
+     */
+    subscribeToEvents(ids) {
+      const key = `${ids.fairId}/${ids.employerId}`;
+      addSubscriber(key, ids);
+      return () => removeSubscriber(key);
     },
   };
 }
