@@ -3,12 +3,16 @@ import uuid
 import django.contrib.postgres.constraints
 import django.contrib.postgres.fields
 import django.contrib.postgres.fields.ranges
+import django.contrib.postgres.indexes
 import django.db.models.deletion
 import django.db.models.functions.text
 import django.utils.timezone
 from django.conf import settings
-from django.contrib.postgres.operations import BtreeGistExtension
+from django.contrib.postgres.operations import BtreeGistExtension, UnaccentExtension
 from django.db import migrations, models
+
+import fairday.models.employers
+import fairday.models.resumes
 
 
 class Migration(migrations.Migration):
@@ -18,6 +22,7 @@ class Migration(migrations.Migration):
 
     operations = [
         BtreeGistExtension(),
+        UnaccentExtension(),
         migrations.CreateModel(
             name="User",
             fields=[
@@ -48,9 +53,46 @@ class Migration(migrations.Migration):
                 ("counselor_sharing_enabled", models.BooleanField(default=True)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
             ],
+        ),
+        migrations.CreateModel(
+            name="AttemptCounter",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("key_digest", models.CharField(max_length=64, unique=True)),
+                ("attempt_count", models.PositiveIntegerField(default=0)),
+                ("expires_at", models.DateTimeField()),
+            ],
             options={
                 "abstract": False,
             },
+        ),
+        migrations.CreateModel(
+            name="Fair",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("name", models.CharField(max_length=200)),
+                ("venue", models.CharField(max_length=200)),
+                ("starts_at", models.DateTimeField()),
+                ("ends_at", models.DateTimeField(db_index=True)),
+                ("timezone", models.CharField(max_length=64)),
+                ("booking_enabled", models.BooleanField(default=False)),
+                ("floor_plan", models.FileField(blank=True, upload_to="images")),
+                ("plan_width", models.PositiveIntegerField(null=True)),
+                ("plan_height", models.PositiveIntegerField(null=True)),
+                ("revision", models.PositiveIntegerField(default=1)),
+                ("updated_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("deleted_at", models.DateTimeField(null=True)),
+            ],
         ),
         migrations.CreateModel(
             name="Employer",
@@ -62,6 +104,9 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("name", models.CharField(max_length=200)),
+                ("normalized_name", fairday.models.employers.NormalizedNameField(default="")),
+                ("imported_name", models.CharField(blank=True, default="", max_length=200)),
+                ("imported_division", models.CharField(blank=True, default="", max_length=200)),
                 ("logo", models.FileField(blank=True, upload_to="images")),
                 ("description", models.TextField(blank=True, max_length=10000)),
                 (
@@ -112,12 +157,9 @@ class Migration(migrations.Migration):
                 ("accepts_opt_cpt", models.BooleanField(default=False)),
                 ("website", models.URLField(blank=True, max_length=500)),
             ],
-            options={
-                "abstract": False,
-            },
         ),
         migrations.CreateModel(
-            name="Fair",
+            name="PasswordResetCode",
             fields=[
                 (
                     "id",
@@ -125,19 +167,13 @@ class Migration(migrations.Migration):
                         default=uuid.uuid4, editable=False, primary_key=True, serialize=False
                     ),
                 ),
-                ("name", models.CharField(max_length=200)),
-                ("venue", models.CharField(max_length=200)),
-                ("starts_at", models.DateTimeField()),
-                ("ends_at", models.DateTimeField(db_index=True)),
-                ("timezone", models.CharField(max_length=64)),
-                ("booking_enabled", models.BooleanField(default=False)),
-                ("floor_plan", models.FileField(blank=True, upload_to="images")),
-                ("plan_width", models.PositiveIntegerField(null=True)),
-                ("plan_height", models.PositiveIntegerField(null=True)),
-                ("revision", models.PositiveIntegerField(default=1)),
-                ("updated_at", models.DateTimeField(default=django.utils.timezone.now)),
-                ("deleted_at", models.DateTimeField(null=True)),
+                ("email_digest", models.CharField(max_length=64, unique=True)),
+                ("code_digest", models.CharField(max_length=64)),
+                ("expires_at", models.DateTimeField()),
             ],
+            options={
+                "abstract": False,
+            },
         ),
         migrations.CreateModel(
             name="TipArticle",
@@ -206,7 +242,24 @@ class Migration(migrations.Migration):
             ],
         ),
         migrations.CreateModel(
-            name="DeviceToken",
+            name="DirectorySnapshot",
+            fields=[
+                (
+                    "fair",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        primary_key=True,
+                        related_name="+",
+                        serialize=False,
+                        to="fairday.fair",
+                    ),
+                ),
+                ("revision", models.PositiveIntegerField(default=0)),
+                ("gzip_body", models.BinaryField()),
+            ],
+        ),
+        migrations.CreateModel(
+            name="Announcement",
             fields=[
                 (
                     "id",
@@ -214,15 +267,15 @@ class Migration(migrations.Migration):
                         default=uuid.uuid4, editable=False, primary_key=True, serialize=False
                     ),
                 ),
-                ("digest", models.CharField(max_length=64, unique=True)),
-                ("expires_at", models.DateTimeField()),
-                ("push_token", models.CharField(blank=True, max_length=255)),
+                ("title", models.CharField(max_length=200)),
+                ("body", models.TextField(max_length=2000)),
+                ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 (
-                    "user",
+                    "fair",
                     models.ForeignKey(
-                        on_delete=django.db.models.deletion.CASCADE,
-                        related_name="device_tokens",
-                        to=settings.AUTH_USER_MODEL,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="announcements",
+                        to="fairday.fair",
                     ),
                 ),
             ],
@@ -247,31 +300,6 @@ class Migration(migrations.Migration):
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="evaluation",
                         to="fairday.booking",
-                    ),
-                ),
-            ],
-            options={
-                "abstract": False,
-            },
-        ),
-        migrations.CreateModel(
-            name="Announcement",
-            fields=[
-                (
-                    "id",
-                    models.UUIDField(
-                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
-                    ),
-                ),
-                ("title", models.CharField(max_length=200)),
-                ("body", models.TextField(max_length=2000)),
-                ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
-                (
-                    "fair",
-                    models.ForeignKey(
-                        on_delete=django.db.models.deletion.PROTECT,
-                        related_name="announcements",
-                        to="fairday.fair",
                     ),
                 ),
             ],
@@ -333,6 +361,7 @@ class Migration(migrations.Migration):
                 ),
                 ("deleted", models.BooleanField(default=False)),
                 ("updated_at", models.DateTimeField()),
+                ("claimed_future_time", models.DateTimeField(null=True)),
                 ("text", models.TextField(blank=True, max_length=2000)),
                 ("follow_up_done", models.BooleanField(default=False)),
                 (
@@ -348,98 +377,6 @@ class Migration(migrations.Migration):
                     models.ForeignKey(
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="%(class)ss",
-                        to=settings.AUTH_USER_MODEL,
-                    ),
-                ),
-            ],
-            options={
-                "abstract": False,
-            },
-        ),
-        migrations.CreateModel(
-            name="Notification",
-            fields=[
-                (
-                    "id",
-                    models.UUIDField(
-                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
-                    ),
-                ),
-                (
-                    "kind",
-                    models.CharField(
-                        choices=[
-                            ("reminder", "Reminder"),
-                            ("booking_cancelled", "Booking Cancelled"),
-                            ("booth_moved", "Booth Moved"),
-                            ("employer_withdrawn", "Employer Withdrawn"),
-                            ("fair_cancelled", "Fair Cancelled"),
-                            ("waitlist_opening", "Waitlist Opening"),
-                            ("announcement", "Announcement"),
-                        ],
-                        max_length=32,
-                    ),
-                ),
-                ("title", models.TextField()),
-                ("body", models.TextField()),
-                ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
-                ("read_at", models.DateTimeField(null=True)),
-                (
-                    "employer",
-                    models.ForeignKey(
-                        null=True,
-                        on_delete=django.db.models.deletion.PROTECT,
-                        related_name="+",
-                        to="fairday.employer",
-                    ),
-                ),
-                (
-                    "fair",
-                    models.ForeignKey(
-                        on_delete=django.db.models.deletion.PROTECT,
-                        related_name="+",
-                        to="fairday.fair",
-                    ),
-                ),
-                (
-                    "user",
-                    models.ForeignKey(
-                        on_delete=django.db.models.deletion.CASCADE,
-                        related_name="notifications",
-                        to=settings.AUTH_USER_MODEL,
-                    ),
-                ),
-            ],
-            options={
-                "abstract": False,
-            },
-        ),
-        migrations.CreateModel(
-            name="OutboxMessage",
-            fields=[
-                (
-                    "id",
-                    models.UUIDField(
-                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
-                    ),
-                ),
-                (
-                    "transport",
-                    models.CharField(choices=[("push", "Push"), ("email", "Email")], max_length=8),
-                ),
-                ("title", models.TextField()),
-                ("body", models.TextField()),
-                ("calendar_attachment", models.TextField(blank=True)),
-                ("attempt_count", models.PositiveSmallIntegerField(default=0)),
-                (
-                    "next_attempt_at",
-                    models.DateTimeField(db_index=True, default=django.utils.timezone.now),
-                ),
-                (
-                    "user",
-                    models.ForeignKey(
-                        on_delete=django.db.models.deletion.CASCADE,
-                        related_name="outbox_messages",
                         to=settings.AUTH_USER_MODEL,
                     ),
                 ),
@@ -495,7 +432,7 @@ class Migration(migrations.Migration):
                         default=uuid.uuid4, editable=False, primary_key=True, serialize=False
                     ),
                 ),
-                ("file", models.FileField(upload_to="resumes")),
+                ("file", models.FileField(upload_to=fairday.models.resumes.generate_resume_path)),
                 ("file_name", models.CharField(max_length=255)),
                 ("size_bytes", models.PositiveIntegerField()),
                 ("uploaded_at", models.DateTimeField(default=django.utils.timezone.now)),
@@ -521,6 +458,50 @@ class Migration(migrations.Migration):
                 related_name="bookings",
                 to="fairday.resume",
             ),
+        ),
+        migrations.CreateModel(
+            name="ResumeAccess",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "reader_role",
+                    models.CharField(
+                        choices=[
+                            ("student", "Student"),
+                            ("recruiter", "Recruiter"),
+                            ("counselor", "Counselor"),
+                        ],
+                        max_length=16,
+                    ),
+                ),
+                ("organization_name", models.TextField()),
+                ("opened_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "reader",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.SET_NULL,
+                        related_name="+",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+                (
+                    "student",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="resume_accesses",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+            ],
+            options={
+                "abstract": False,
+            },
         ),
         migrations.CreateModel(
             name="School",
@@ -680,6 +661,37 @@ class Migration(migrations.Migration):
             ],
         ),
         migrations.CreateModel(
+            name="DeviceToken",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("digest", models.CharField(max_length=64, unique=True)),
+                ("expires_at", models.DateTimeField()),
+                ("push_token", models.CharField(blank=True, max_length=255)),
+                (
+                    "user",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="device_tokens",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+            ],
+            options={
+                "constraints": [
+                    models.UniqueConstraint(
+                        condition=models.Q(("push_token", ""), _negated=True),
+                        fields=("push_token",),
+                        name="device_token_push_token_unique",
+                    )
+                ],
+            },
+        ),
+        migrations.CreateModel(
             name="Favorite",
             fields=[
                 (
@@ -690,6 +702,7 @@ class Migration(migrations.Migration):
                 ),
                 ("deleted", models.BooleanField(default=False)),
                 ("updated_at", models.DateTimeField()),
+                ("claimed_future_time", models.DateTimeField(null=True)),
                 ("visit_order", models.PositiveIntegerField(null=True)),
                 (
                     "fair_employer",
@@ -712,6 +725,129 @@ class Migration(migrations.Migration):
                 "constraints": [
                     models.UniqueConstraint(
                         fields=("user", "fair_employer"), name="favorite_unique"
+                    )
+                ],
+            },
+        ),
+        migrations.CreateModel(
+            name="Notification",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "kind",
+                    models.CharField(
+                        choices=[
+                            ("reminder", "Reminder"),
+                            ("booking_cancelled", "Booking Cancelled"),
+                            ("booth_moved", "Booth Moved"),
+                            ("employer_withdrawn", "Employer Withdrawn"),
+                            ("fair_cancelled", "Fair Cancelled"),
+                            ("waitlist_opening", "Waitlist Opening"),
+                            ("announcement", "Announcement"),
+                        ],
+                        max_length=32,
+                    ),
+                ),
+                ("title", models.TextField()),
+                ("body", models.TextField()),
+                ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("read_at", models.DateTimeField(null=True)),
+                (
+                    "booking",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="+",
+                        to="fairday.booking",
+                    ),
+                ),
+                (
+                    "employer",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="fairday.employer",
+                    ),
+                ),
+                (
+                    "fair",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="fairday.fair",
+                    ),
+                ),
+                (
+                    "user",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="notifications",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+            ],
+            options={
+                "indexes": [
+                    models.Index(fields=["user", "-created_at"], name="notification_inbox_order")
+                ],
+            },
+        ),
+        migrations.CreateModel(
+            name="OutboxMessage",
+            fields=[
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "transport",
+                    models.CharField(choices=[("push", "Push"), ("email", "Email")], max_length=8),
+                ),
+                ("title", models.TextField()),
+                ("body", models.TextField()),
+                ("is_bulk", models.BooleanField(default=False)),
+                ("attempt_count", models.PositiveSmallIntegerField(default=0)),
+                ("next_attempt_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "attached_booking",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="+",
+                        to="fairday.booking",
+                    ),
+                ),
+                (
+                    "booking",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="+",
+                        to="fairday.booking",
+                    ),
+                ),
+                (
+                    "user",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="outbox_messages",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+            ],
+            options={
+                "indexes": [
+                    models.Index(
+                        fields=["transport", "is_bulk", "next_attempt_at"],
+                        name="outbox_message_send_order",
                     )
                 ],
             },
@@ -740,6 +876,23 @@ class Migration(migrations.Migration):
                 name="fair_ends_after_start",
             ),
         ),
+        migrations.AddIndex(
+            model_name="employer",
+            index=django.contrib.postgres.indexes.HashIndex(
+                fields=["normalized_name"], name="employer_normalized_name"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="user",
+            index=models.Index(
+                models.F("school"),
+                django.db.models.functions.text.Lower(
+                    models.Func("display_name", template="NORMALIZE(%(expressions)s, NFD)")
+                ),
+                models.F("id"),
+                name="user_school_sort_name",
+            ),
+        ),
         migrations.AddConstraint(
             model_name="slot",
             constraint=models.CheckConstraint(
@@ -766,6 +919,10 @@ class Migration(migrations.Migration):
                 fields=["starts_at"],
                 name="booking_pending_reminder",
             ),
+        ),
+        migrations.AddIndex(
+            model_name="booking",
+            index=models.Index(fields=["starts_at", "id"], name="booking_list_order"),
         ),
         migrations.AddConstraint(
             model_name="booking",

@@ -24,6 +24,6 @@ def delete_tip_articles(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> 
 
 
 class Migration(migrations.Migration):
-    dependencies = [("fairday", "0006_outbox_send_order")]
+    dependencies = [("fairday", "0001_initial")]
 
     operations = [migrations.RunPython(install_tip_articles, delete_tip_articles)]
