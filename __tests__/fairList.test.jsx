@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { setFairTime } from '../../test/interactions';
 import { createFakeApi, FAULTS } from '../test/api.fake';
 import { enterText, pressButton } from '../test/interactions';
 import { getFairInstant } from '../test/records';
@@ -106,7 +107,7 @@ it('counts down to the next booking of the student', async () => {
 
 it('lists a past fair at which the student had a booking', async () => {
   const student = addStudentWithBooking(api.database.addFair());
-  jest.setSystemTime(Date.parse(getFairInstant('09:00', '2027-02-10')));
+  setFairTime('09:00', { date: '2027-02-10' });
 
   await renderApp({ api, user: student });
 

@@ -17,10 +17,6 @@ export function createAccountScenario() {
   return { api, database, fair, employer, recruiter, slot, student, employerLink };
 }
 
-export function getRequestBodies(api, pattern) {
-  return api.requests.filter((request) => request.pattern === pattern).map(({ body }) => body);
-}
-
 /** Makes the next file that the user picks on `device` a PDF. */
 export function preparePickedFile(device, { name = 'resume-2027.pdf', size = 90_000 } = {}) {
   const formPart = { uri: 'file:///picked.pdf', name, type: 'application/pdf' };

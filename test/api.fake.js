@@ -74,6 +74,9 @@ export function createFakeApi() {
     isReachable: true,
     /** Each request that arrived, as `{ pattern, params, query, body }`. */
     requests: [],
+    getRequests: (pattern) => api.requests.filter((request) => request.pattern === pattern),
+    getRequestBodies: (pattern) => api.getRequests(pattern).map(({ body }) => body),
+    getRequestPatterns: () => api.requests.map(({ pattern }) => pattern),
     /** Answers the route `pattern` with `interceptor`. Returns a function that restores it. */
     intercept(pattern, interceptor) {
       interceptorsByPattern.set(pattern, interceptor);

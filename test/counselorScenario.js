@@ -22,8 +22,6 @@ export function createCounselorScenario(fairOverrides) {
     fair,
     openHome,
     openConsole: (...buttonNames) => openHome(fair.name, ...buttonNames),
-    getRequestBodies: (pattern) =>
-      api.requests.filter((request) => request.pattern === pattern).map(({ body }) => body),
   };
 }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { getFairInstant } from './records';
 
 // Longer than the search debounce and the transitions.
 const INTERACTION_TIME_MS = 400;
@@ -9,7 +10,17 @@ export async function advanceTime(milliseconds) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-export async function pressElement(element) {
+/** Sets the fake clock to `time` ("10:45") in the fair's zone, without running any timer. */
+export function setFairTime(time, { date, offsetMs = 0 } = {}) {
+  jest.setSystemTime(Date.parse(getFairInstant(time, date)) + offsetMs);
+}
+
+/** Returns the rendered texts that match `pattern`, in tree order. */
+export function getTexts(pattern) {
+  return screen.queryAllByText(pattern).map((element) => element.props.children);
+}
+
+async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime(INTERACTION_TIME_MS);
 }

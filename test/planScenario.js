@@ -30,5 +30,5 @@ export async function openBoothEditor(scenario) {
 /** Saves the editor's changes and returns the body of that request. */
 export async function saveBooths({ api }) {
   await pressButton('Save floor plan');
-  return api.requests.findLast(({ pattern }) => pattern === SAVE_BOOTHS_PATTERN).body;
+  return api.getRequestBodies(SAVE_BOOTHS_PATTERN).at(-1);
 }

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import {
   createAccountScenario,
   enterIdentity,
-  getRequestBodies,
   submitSignIn,
   submitStudentSignUp,
 } from '../../test/accountSteps';
@@ -54,7 +53,7 @@ describe('Sign in', () => {
 
     expect(screen.getByText('Enter an email like name@school.edu.')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
-    expect(getRequestBodies(api, 'POST /auth/signin')).toEqual([]);
+    expect(api.getRequestBodies('POST /auth/signin')).toEqual([]);
   });
 
   it('keeps the email after a wrong password', async () => {
@@ -109,7 +108,7 @@ describe('Sign up', () => {
 
     await pressButton('Create account');
 
-    expect(getRequestBodies(api, 'POST /auth/signup')).toEqual([
+    expect(api.getRequestBodies('POST /auth/signup')).toEqual([
       {
         role: 'recruiter',
         displayName: 'Theo Marsh',
@@ -213,7 +212,7 @@ describe('Password reset', () => {
     await submitCode('4815');
 
     expect(screen.getByText('Enter the 8 digits from the email.')).toBeOnTheScreen();
-    expect(getRequestBodies(api, 'POST /auth/password-reset/confirm')).toEqual([]);
+    expect(api.getRequestBodies('POST /auth/password-reset/confirm')).toEqual([]);
   });
 
   it('explains a wrong code', async () => {
@@ -226,7 +225,7 @@ describe('Password reset', () => {
     await pressButton('Send a new code');
 
     const { email } = student;
-    expect(getRequestBodies(api, 'POST /auth/password-reset')).toEqual([{ email }, { email }]);
+    expect(api.getRequestBodies('POST /auth/password-reset')).toEqual([{ email }, { email }]);
   });
 
   it('lets the user correct the email', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { darkTheme } from '../../constants/theme';
-import { createAccountScenario, getRequestBodies } from '../../test/accountSteps';
+import { createAccountScenario } from '../../test/accountSteps';
 import { FAULTS } from '../../test/api.fake';
 import { enterText, pressButton, pressControl } from '../../test/interactions';
 import { buildSchool } from '../../test/records';
@@ -118,7 +118,7 @@ describe('the editor', () => {
     await enterText('Job title (optional)', '');
     await pressButton('Save');
 
-    expect(getRequestBodies(api, 'PATCH /me')).toEqual([
+    expect(api.getRequestBodies('PATCH /me')).toEqual([
       { displayName: 'Dana Whitlock', title: '' },
     ]);
   });
@@ -128,7 +128,7 @@ describe('the editor', () => {
 
     await saveName('Renée C.');
 
-    expect(getRequestBodies(api, 'PATCH /me')).toEqual([{ displayName: 'Renée C.' }]);
+    expect(api.getRequestBodies('PATCH /me')).toEqual([{ displayName: 'Renée C.' }]);
   });
 
   it('refuses a blank name', async () => {

@@ -1,10 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { MAX_RESUME_BYTES } from '../../constants/limits';
-import {
-  createAccountScenario,
-  getRequestBodies,
-  preparePickedFile,
-} from '../../test/accountSteps';
+import { createAccountScenario, preparePickedFile } from '../../test/accountSteps';
 import { FAULTS } from '../../test/api.fake';
 import { createFakeDevice } from '../../test/device.fake';
 import { advanceTime, pressButton, pressDialogButton } from '../../test/interactions';
@@ -77,7 +73,7 @@ describe('uploading', () => {
     await replaceResume(await openProfile(), { size: MAX_RESUME_BYTES + 1 });
 
     expect(screen.getByText('That file is over 5 MB. Choose a smaller one.')).toBeOnTheScreen();
-    expect(getRequestBodies(api, 'POST /me/resume')).toEqual([]);
+    expect(api.getRequestBodies('POST /me/resume')).toEqual([]);
   });
 
   it('sends nothing when the picker is cancelled', async () => {
@@ -85,7 +81,7 @@ describe('uploading', () => {
 
     await pressButton('Replace');
 
-    expect(getRequestBodies(api, 'POST /me/resume')).toEqual([]);
+    expect(api.getRequestBodies('POST /me/resume')).toEqual([]);
   });
 
   it('keeps the former résumé when the server refuses the file', async () => {

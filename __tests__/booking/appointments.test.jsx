@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
 import createBookingScenario from '../../test/bookingScenario';
-import { advanceTime, pressButton, pressDialogButton } from '../../test/interactions';
+import { advanceTime, pressButton, pressDialogButton, setFairTime } from '../../test/interactions';
 import { getFairInstant } from '../../test/records';
 
 let scenario;
@@ -15,10 +15,6 @@ beforeEach(() => {
   api = scenario.api;
   ({ employer, slot, booking } = scenario.addBookedEmployer({}, '11:00'));
 });
-
-function setFairTime(time) {
-  jest.setSystemTime(Date.parse(getFairInstant(time)));
-}
 
 function getRow(employerName = 'Halcyon Robotics') {
   return screen.getByRole('button', { name: employerName });
@@ -63,7 +59,7 @@ describe('"Up next"', () => {
   });
 
   it('names the date of a booking on a later day', async () => {
-    jest.setSystemTime(Date.parse(getFairInstant('11:00', '2027-02-07')));
+    setFairTime('11:00', { date: '2027-02-07' });
 
     await scenario.openMyDay();
 

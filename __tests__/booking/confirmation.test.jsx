@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
 import createBookingScenario from '../../test/bookingScenario';
-import { pressButton, pressControl } from '../../test/interactions';
+import { pressButton, pressControl, setFairTime } from '../../test/interactions';
 import { waitForLiveUpdate } from '../../test/liveSteps';
 import { getFairInstant } from '../../test/records';
 
@@ -62,7 +62,7 @@ describe('booking', () => {
     await pressButton('Confirm booking');
     await pressButton('Confirm booking');
 
-    expect(api.requests.filter(({ pattern }) => pattern === 'POST /bookings')).toHaveLength(1);
+    expect(api.getRequests('POST /bookings')).toHaveLength(1);
   });
 
   it('returns to the slots on "Change time"', async () => {
@@ -106,7 +106,7 @@ describe('a refusal', () => {
   });
 
   it('acceptance check 8: rejects 10:10 for a student who is booked at 10:00', async () => {
-    jest.setSystemTime(Date.parse(getFairInstant('09:00')));
+    setFairTime('09:00');
     scenario.addBookedEmployer({ name: 'Corvane' }, '10:00', { minutes: 15 });
     slots[0].startsAt = getFairInstant('10:10');
     await scenario.openBookTime(employer);

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
 import createBookingScenario from '../../test/bookingScenario';
-import { advanceTime, pressButton, pressControl } from '../../test/interactions';
+import { advanceTime, pressButton, pressControl, setFairTime } from '../../test/interactions';
 import { getFairInstant } from '../../test/records';
 
 let scenario;
@@ -56,7 +56,7 @@ describe('the list', () => {
   });
 
   it('drops a selected slot when it closes', async () => {
-    jest.setSystemTime(Date.parse(getFairInstant('10:44')));
+    setFairTime('10:44');
     await scenario.openBookTime(employer);
     await pressControl('radio', '11:00 AM');
 

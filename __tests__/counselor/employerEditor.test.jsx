@@ -9,10 +9,10 @@ const UPDATE_ROUTE = 'PATCH /fairs/:fairId/employers/:employerId';
 const LOGO_ROUTE = 'PUT /employers/:employerId/logo';
 const INDUSTRY_WITH_COMMA = 'Government - Local, State & Federal';
 
-let api, database, fair, employer, openConsole, getRequestBodies;
+let api, database, fair, employer, openConsole;
 
 beforeEach(() => {
-  ({ api, database, fair, openConsole, getRequestBodies } = createCounselorScenario());
+  ({ api, database, fair, openConsole } = createCounselorScenario());
   employer = database.addEmployer(fair, { industries: [INDUSTRY_WITH_COMMA, 'Robotics'] });
 });
 
@@ -38,7 +38,7 @@ describe('a new employer', () => {
 
     await pressButton('Add to fair');
 
-    expect(getRequestBodies(ADD_ROUTE)).toEqual([{ name: 'Lumière Capital' }]);
+    expect(api.getRequestBodies(ADD_ROUTE)).toEqual([{ name: 'Lumière Capital' }]);
     expect(await screen.findByRole('button', { name: 'Lumière Capital' })).toBeOnTheScreen();
   });
 
@@ -58,7 +58,7 @@ describe('a new employer', () => {
 
     await pressButton('Add to fair');
 
-    expect(getRequestBodies(ADD_ROUTE)).toEqual([
+    expect(api.getRequestBodies(ADD_ROUTE)).toEqual([
       {
         name: 'Lumière Capital',
         boothCode: 'B13, B14',
@@ -95,7 +95,7 @@ describe('a new employer', () => {
     await pickFile(device, 'Logo', { name: 'logo.png' });
     await pressButton('Save changes');
 
-    expect(getRequestBodies(ADD_ROUTE)).toHaveLength(1);
+    expect(api.getRequestBodies(ADD_ROUTE)).toHaveLength(1);
     expect(screen.getByText('Lumière Capital saved')).toBeOnTheScreen();
   });
 });
@@ -123,7 +123,7 @@ describe('lists', () => {
 
     await pressButton('Save changes');
 
-    expect(getRequestBodies(UPDATE_ROUTE)).toEqual([{}]);
+    expect(api.getRequestBodies(UPDATE_ROUTE)).toEqual([{}]);
   });
 
   it('are collapsed when long', async () => {
@@ -165,7 +165,7 @@ describe('an existing employer', () => {
 
     await pressButton('Save changes');
 
-    expect(getRequestBodies(LOGO_ROUTE)).toEqual([{ file: 'logo.png' }]);
+    expect(api.getRequestBodies(LOGO_ROUTE)).toEqual([{ file: 'logo.png' }]);
   });
 
   it('refuses a logo over the size limit when it is picked', async () => {

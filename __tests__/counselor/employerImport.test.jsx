@@ -12,10 +12,10 @@ const ROWS = [
   { Company: 'Lumière Capital', Spot: 'E09', Sessions: 'Business Day' },
 ];
 
-let api, database, fair, spreadsheet, openConsole, getRequestBodies;
+let api, database, fair, spreadsheet, openConsole;
 
 beforeEach(() => {
-  ({ api, database, fair, openConsole, getRequestBodies } = createCounselorScenario());
+  ({ api, database, fair, openConsole } = createCounselorScenario());
   spreadsheet = { fieldsByHeader: { Company: 'name', Spot: null, Sessions: null }, rows: ROWS };
   database.spreadsheet = spreadsheet;
 });
@@ -60,7 +60,7 @@ describe('the file', () => {
     await openPreview({ size: MAX_SPREADSHEET_BYTES + 1 });
 
     expect(screen.getByText('That file is over 10 MB. Choose a smaller one.')).toBeOnTheScreen();
-    expect(getRequestBodies(IMPORT_ROUTE)).toEqual([]);
+    expect(api.getRequestBodies(IMPORT_ROUTE)).toEqual([]);
   });
 
   it('replaces the earlier preview with the cause when it is refused', async () => {
@@ -165,7 +165,7 @@ describe('columns', () => {
 
     await pickFile(device, 'Change', { name: 'other.csv' });
 
-    expect(getRequestBodies(IMPORT_ROUTE).at(-1)).toMatchObject({ columnMapping: '{}' });
+    expect(api.getRequestBodies(IMPORT_ROUTE).at(-1)).toMatchObject({ columnMapping: '{}' });
   });
 });
 

@@ -7,10 +7,10 @@ const ADD_ROUTE = 'POST /fairs/:fairId/employers';
 const UPDATE_ROUTE = 'PATCH /fairs/:fairId/employers/:employerId';
 const SWITCH_LABEL = 'Booking for Halcyon Robotics';
 
-let api, database, fair, openConsole, getRequestBodies;
+let api, database, fair, openConsole;
 
 beforeEach(() => {
-  ({ api, database, fair, openConsole, getRequestBodies } = createCounselorScenario());
+  ({ api, database, fair, openConsole } = createCounselorScenario());
 });
 
 it('offers the import while the fair has no employers', async () => {
@@ -80,7 +80,7 @@ describe('booking switch', () => {
     await pressControl('switch', SWITCH_LABEL);
 
     expect(screen.getByLabelText(SWITCH_LABEL)).not.toBeChecked();
-    expect(getRequestBodies(UPDATE_ROUTE)).toEqual([{ bookingEnabled: false }]);
+    expect(api.getRequestBodies(UPDATE_ROUTE)).toEqual([{ bookingEnabled: false }]);
   });
 
   it('moves back and says why when the phone is offline', async () => {

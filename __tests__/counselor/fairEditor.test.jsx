@@ -1,25 +1,26 @@
 import { screen } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
 import { createCounselorScenario } from '../../test/counselorScenario';
-import { enterText, pressButton, pressControl, pressDialogButton } from '../../test/interactions';
+import {
+  enterText,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  setFairTime,
+} from '../../test/interactions';
 import { getFairInstant } from '../../test/records';
 
 const FAIR_DATE = '2027-02-17';
 
-let api, database, fair, openHome, openConsole, getRequestBodies;
+let api, database, fair, openHome, openConsole;
 
 beforeEach(() => {
-  ({ api, database, fair, openHome, openConsole, getRequestBodies } = createCounselorScenario({
+  ({ api, database, fair, openHome, openConsole } = createCounselorScenario({
     startsAt: getFairInstant('10:00', FAIR_DATE),
     endsAt: getFairInstant('16:00', FAIR_DATE),
   }));
 });
-
-async function pickValue(label, value) {
-  await pressButton(new RegExp(`^${label}:`));
-  await enterText(/^Pick a/, value);
-  await pressButton('Done');
-}
 
 async function pickTimezone(searchText, optionLabel) {
   await pressButton(/^Time zone:/);
@@ -51,18 +52,18 @@ describe('a new fair', () => {
 
     expect(screen.getByText('Enter the fair’s name.')).toBeOnTheScreen();
     expect(screen.getByText('Enter where the fair takes place.')).toBeOnTheScreen();
-    expect(getRequestBodies('POST /fairs')).toEqual([]);
+    expect(api.getRequestBodies('POST /fairs')).toEqual([]);
   });
 
   it('is saved with its times in the chosen zone', async () => {
     await startNewFair();
     await pickTimezone('pacific time', 'Los Angeles · Pacific Time');
-    await pickValue('Start date', '2027-03-24');
-    await pickValue('Start time', '09:30');
+    await pickDateTime('Start date', '2027-03-24');
+    await pickDateTime('Start time', '09:30');
 
     await pressButton('Create fair');
 
-    expect(getRequestBodies('POST /fairs')).toEqual([
+    expect(api.getRequestBodies('POST /fairs')).toEqual([
       {
         id: expect.any(String),
         name: 'Startup Night',
@@ -118,13 +119,13 @@ describe('an existing fair', () => {
 
     await pressButton('Save changes');
 
-    expect(getRequestBodies('PATCH /fairs/:fairId')).toEqual([{ venue: 'Student Union' }]);
+    expect(api.getRequestBodies('PATCH /fairs/:fairId')).toEqual([{ venue: 'Student Union' }]);
     expect(screen.getByText('Feb 17 · Student Union')).toBeOnTheScreen();
   });
 
   it('can run over several days', async () => {
     await openConsole('Details');
-    await pickValue('End date', '2027-02-19');
+    await pickDateTime('End date', '2027-02-19');
     expect(screen.getByText('This fair runs over several days')).toBeOnTheScreen();
 
     await pressButton('Save changes');
@@ -144,19 +145,19 @@ describe('an existing fair', () => {
 
   it('cannot end before it starts', async () => {
     await openConsole('Details');
-    await pickValue('End time', '09:00');
+    await pickDateTime('End time', '09:00');
 
     await pressButton('Save changes');
 
     expect(screen.getByText('The fair has to end after it starts.')).toBeOnTheScreen();
     expect(screen.getByText('Not saved yet. Check the marked fields.')).toBeOnTheScreen();
-    expect(getRequestBodies('PATCH /fairs/:fairId')).toEqual([]);
+    expect(api.getRequestBodies('PATCH /fairs/:fairId')).toEqual([]);
   });
 
   it('explains a refusal of hours that exclude a slot', async () => {
     addBooking();
     await openConsole('Details');
-    await pickValue('Start time', '12:00');
+    await pickDateTime('Start time', '12:00');
 
     await pressButton('Save changes');
 
@@ -176,7 +177,7 @@ describe('deletion', () => {
   });
 
   it('warns that a past fair takes its report with it', async () => {
-    jest.setSystemTime(Date.parse(getFairInstant('09:00', '2027-03-01')));
+    setFairTime('09:00', { date: '2027-03-01' });
 
     await openConsole('Details', 'Delete fair');
 

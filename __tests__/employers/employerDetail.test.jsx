@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi, FAULTS } from '../../test/api.fake';
-import { pressButton, pressControl } from '../../test/interactions';
+import { pressButton, pressControl, setFairTime } from '../../test/interactions';
 import { getFairInstant } from '../../test/records';
 import renderApp from '../../test/renderApp';
 
@@ -97,7 +97,7 @@ describe('content', () => {
     const { restartApp } = await openEmployerLink();
     const newEmployer = api.database.addEmployer(fair, { name: 'Zephyr Air' });
     api.intercept('GET /fairs/:fairId/employers', FAULTS.noAnswer);
-    jest.setSystemTime(Date.parse(getFairInstant('11:00')));
+    setFairTime('11:00');
 
     await restartApp({ link: `fairs/${fair.id}/employers/${newEmployer.id}` });
 
@@ -108,7 +108,7 @@ describe('content', () => {
   it('loads the rest of the fair when a link opens it', async () => {
     await openEmployerLink();
 
-    expect(api.requests.map(({ pattern }) => pattern)).toContain('GET /tips');
+    expect(api.getRequestPatterns()).toContain('GET /tips');
   });
 });
 

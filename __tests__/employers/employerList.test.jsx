@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeApi, FAULTS } from '../../test/api.fake';
 import { countRenderedRows, getListedNames } from '../../test/employerRows';
-import { advanceTime, enterText, pressButton } from '../../test/interactions';
+import { enterText, pressButton, pullToRefresh } from '../../test/interactions';
 import { getFairInstant } from '../../test/records';
 import renderApp from '../../test/renderApp';
 
@@ -31,11 +30,6 @@ function addBookedStudent() {
   const slot = api.database.addSlot(fair, api.database.addRecruiter(halcyon));
   api.database.addBooking(slot, student);
   return student;
-}
-
-async function pullToRefresh() {
-  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
-  await advanceTime(400);
 }
 
 describe('rows', () => {

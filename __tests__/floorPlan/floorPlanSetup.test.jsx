@@ -21,7 +21,7 @@ async function openSetup(file = PICTURE) {
 }
 
 function countUploads() {
-  return scenario.api.requests.filter(({ pattern }) => pattern === UPLOAD_PATTERN).length;
+  return scenario.api.getRequests(UPLOAD_PATTERN).length;
 }
 
 describe('without a plan', () => {

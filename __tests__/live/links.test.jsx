@@ -73,7 +73,7 @@ describe('a malformed id', () => {
     await renderApp({ api, link: link.replace('FAIR_ID', fair.id) });
 
     expect(screen.getByText('That link doesn’t work')).toBeOnTheScreen();
-    expect(api.requests.map(({ pattern }) => pattern)).toEqual(['GET /fairs']);
+    expect(api.getRequestPatterns()).toEqual(['GET /fairs']);
   });
 
   it('in the query is ignored', async () => {

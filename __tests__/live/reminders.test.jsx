@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
 import createBookingScenario from '../../test/bookingScenario';
 import { createFakeDevice } from '../../test/device.fake';
-import { pressButton, pressControl, pressDialogButton } from '../../test/interactions';
+import { pressButton, pressControl, pressDialogButton, setFairTime } from '../../test/interactions';
 import { waitForLiveUpdate } from '../../test/liveSteps';
 import { getFairInstant } from '../../test/records';
 import renderApp from '../../test/renderApp';
@@ -14,8 +14,6 @@ const REMINDER = {
 
 let api, database, fair, student, employer, slots, device, push;
 
-const setTime = (time, offsetMs = 0) =>
-  jest.setSystemTime(Date.parse(getFairInstant(time)) + offsetMs);
 const getPendingBodies = () => push.getPendingReminders().map(({ body }) => body);
 const getServerToken = () => database.pushTokensByUserId.get(student.id);
 const addBooking = () => database.addBooking(slots[0], student);
@@ -36,7 +34,7 @@ async function publishBookingChange() {
 }
 
 async function sendServerReminder() {
-  setTime('10:45');
+  setFairTime('10:45');
   device.socketServer.sendPush(student, REMINDER);
   await waitForLiveUpdate();
 }
@@ -54,9 +52,9 @@ describe('showing', () => {
     addBooking();
     await openMyDay();
 
-    setTime('10:45', -1);
+    setFairTime('10:45', { offsetMs: -1 });
     expect(push.getShownReminders()).toEqual([]);
-    setTime('10:45');
+    setFairTime('10:45');
     expect(push.getShownReminders()).toMatchObject([REMINDER]);
   });
 

@@ -2,31 +2,24 @@ import { adoptGuestData, clearOwnerData } from '../../redux/actions';
 import { selectGuestDataCounts, selectUnsyncedCount } from '../../redux/localData';
 import { endSession, GUEST_OWNER_ID } from '../../redux/slices/account';
 import { selectPitch, setPitch } from '../../redux/slices/preferences';
-import { createFakeApi } from '../../test/api.fake';
-import { createFakeDevice } from '../../test/device.fake';
 import { launchRuntime, signInRuntime } from '../../test/launchRuntime';
 import {
   buildFavorite,
-  buildNote,
   getFavorites,
   getNotes,
   saveFavorites,
   saveNotes,
 } from '../../test/syncedRecords';
+import { createSyncScenario } from '../../test/syncScenario';
 
-let api, device, runtime, student, guestFavorite, accountFavorite, note;
+let api, device, fair, runtime, student, guestFavorite, accountFavorite, note;
 
 beforeEach(async () => {
-  api = createFakeApi();
+  ({ api, device, fair, note, runtime, student } = await createSyncScenario());
   const { database } = api;
-  const fair = database.addFair();
-  student = database.addStudent();
   guestFavorite = buildFavorite(fair, database.addEmployer(fair, { name: 'A' }));
   accountFavorite = buildFavorite(fair, database.addEmployer(fair, { name: 'B' }));
   database.favorites.push({ ...accountFavorite, userId: student.id });
-  note = buildNote(fair, database.addEmployer(fair));
-  device = createFakeDevice(api);
-  runtime = await launchRuntime(device);
 });
 
 const selectValue = (selector) => selector(runtime.store.getState());

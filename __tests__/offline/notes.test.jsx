@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi, FAULTS } from '../../test/api.fake';
-import { enterText, pressButton, pressControl } from '../../test/interactions';
+import { enterText, getTexts, pressButton, pressControl } from '../../test/interactions';
 import { getFairInstant } from '../../test/records';
 import renderApp from '../../test/renderApp';
 import { buildFavorite, buildNote } from '../../test/syncedRecords';
@@ -21,10 +21,6 @@ function addNote(employer, overrides) {
 
 function openNotes(user = student) {
   return renderApp({ api, user, link: `fairs/${fair.id}/notes` });
-}
-
-function getTexts(pattern) {
-  return screen.queryAllByText(pattern).map((element) => element.props.children);
 }
 
 describe('without notes', () => {

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { createFakeApi, FAULTS } from '../../test/api.fake';
 import { getListedNames } from '../../test/employerRows';
-import { advanceTime, enterText, pressButton, pressControl } from '../../test/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  setFairTime,
+} from '../../test/interactions';
 import { setPhoneClockError } from '../../test/launchRuntime';
 import { layOutPlan, PLAN_FIELDS } from '../../test/planInteractions';
 import { getFairInstant } from '../../test/records';
@@ -15,10 +21,6 @@ beforeEach(() => {
   fair = api.database.addFair(PLAN_FIELDS);
   employer = api.database.addEmployer(fair);
 });
-
-function setTime(time, date) {
-  jest.setSystemTime(Date.parse(getFairInstant(time, date)));
-}
 
 async function addNote(employerName, text) {
   await pressButton(new RegExp(`^${employerName}`));
@@ -34,12 +36,12 @@ describe('an offline start three days after opening only the first tab', () => {
     database.addEmployer(fair, { name: 'Lumière Capital', description: 'Green bonds.' });
     database.addBooking(database.addSlot(fair, database.addRecruiter(employer)), user);
     database.tips.push({ id: 'tip', section: 'appearance', title: 'Wear flat shoes', body: 'Do.' });
-    setTime('19:05', '2027-02-06');
+    setFairTime('19:05', { date: '2027-02-06' });
     const app = await renderApp({ api, user });
     await pressButton(fair.name);
 
     await app.setOnline(false);
-    setTime('10:35');
+    setFairTime('10:35');
     await app.restartApp();
     await pressButton(fair.name);
   });
@@ -83,7 +85,7 @@ it('shows the stored list at once, then the offline line, when no request is ans
   const link = `fairs/${fair.id}`;
   const app = await renderApp({ api, link });
   for (const { pattern } of api.requests) api.intercept(pattern, FAULTS.noAnswer);
-  setTime('11:20');
+  setFairTime('11:20');
 
   await app.restartApp({ link });
   expect(getListedNames()).toEqual(['Halcyon Robotics']);
@@ -142,7 +144,7 @@ describe('the notes of a fair stay reachable from the fair list', () => {
   }
 
   it('on the day after it ended', async () => {
-    setTime('09:00', '2027-02-10');
+    setFairTime('09:00', { date: '2027-02-10' });
 
     await openNotesAfterRestart();
 
@@ -152,7 +154,7 @@ describe('the notes of a fair stay reachable from the fair list', () => {
   it('a year after the server deleted it', async () => {
     api.database.fairs = [];
     api.database.directoriesByFairId = {};
-    setTime('09:00', '2028-02-10');
+    setFairTime('09:00', { date: '2028-02-10' });
     await app.restartApp();
 
     await openNotesAfterRestart();
@@ -185,7 +187,7 @@ describe('a phone whose clock is three hours ahead', () => {
 
   it('shows the same time after its clock has been set right', async () => {
     setPhoneClockError(api, 0);
-    setTime('11:20');
+    setFairTime('11:20');
     api.intercept('GET /fairs/:fairId/employers', FAULTS.serverError);
 
     await app.setForeground(false);

@@ -1,8 +1,8 @@
 import { selectUnsyncedCount } from '../../redux/localData';
 import { closeSession } from '../../services/account/sessionLifecycle';
-import { createFakeApi, FAULTS } from '../../test/api.fake';
-import { createFakeDevice } from '../../test/device.fake';
-import { launchRuntime, settleRuntime, signInRuntime } from '../../test/launchRuntime';
+import { FAULTS } from '../../test/api.fake';
+import { setFairTime } from '../../test/interactions';
+import { settleRuntime, signInRuntime } from '../../test/launchRuntime';
 import { buildEmployer, getFairInstant } from '../../test/records';
 import {
   buildFavorite,
@@ -12,16 +12,12 @@ import {
   saveFavorites,
   saveNotes,
 } from '../../test/syncedRecords';
+import { createSyncScenario } from '../../test/syncScenario';
 
 let api, fair, employer, student, runtime, note;
 
 beforeEach(async () => {
-  api = createFakeApi();
-  fair = api.database.addFair();
-  employer = api.database.addEmployer(fair);
-  student = api.database.addStudent();
-  note = buildNote(fair, employer);
-  runtime = await launchRuntime(createFakeDevice(api));
+  ({ api, employer, fair, note, runtime, student } = await createSyncScenario());
   await signInRuntime(runtime, api, student);
 });
 
@@ -31,8 +27,8 @@ async function syncRecords() {
 }
 
 function getUploadSizes(pattern) {
-  const requests = api.requests.filter((request) => request.pattern === pattern);
-  return requests.map(({ body }) => body.length).filter((size) => size > 0);
+  const sizes = api.getRequestBodies(pattern).map((records) => records.length);
+  return sizes.filter((size) => size > 0);
 }
 
 /** Runs `action` after the server has stored the first upload, before its response arrives. */
@@ -76,7 +72,7 @@ describe('merging', () => {
     saveNotes(runtime, { ...note, text: 'From this phone' });
     const updatedAt = getFairInstant(otherTime);
     api.database.notes.push({ ...note, userId: student.id, text: 'From the tablet', updatedAt });
-    jest.setSystemTime(Date.parse(getFairInstant('11:00')));
+    setFairTime('11:00');
 
     await syncRecords();
 

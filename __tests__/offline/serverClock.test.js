@@ -1,20 +1,17 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { createFakeApi, FAULTS } from '../../test/api.fake';
-import { createFakeDevice } from '../../test/device.fake';
+import { FAULTS } from '../../test/api.fake';
 import { launchRuntime, setPhoneClockError, signInRuntime } from '../../test/launchRuntime';
-import { buildNote, getNotes, saveNotes } from '../../test/syncedRecords';
+import { getNotes, saveNotes } from '../../test/syncedRecords';
+import { createSyncScenario } from '../../test/syncScenario';
 
 let api, device, runtime, serverNote;
 
 beforeEach(async () => {
-  api = createFakeApi();
-  device = createFakeDevice(api);
-  const { database } = api;
-  const fair = database.addFair();
-  const student = database.addStudent();
-  serverNote = buildNote(fair, database.addEmployer(fair), { userId: student.id });
-  database.notes.push(serverNote);
-  runtime = await launchRuntime(device);
+  const scenario = await createSyncScenario();
+  const { note, student } = scenario;
+  ({ api, device, runtime } = scenario);
+  serverNote = { ...note, userId: student.id };
+  api.database.notes.push(serverNote);
   await signInRuntime(runtime, api, student);
   await runtime.recordSync.syncNow();
 });

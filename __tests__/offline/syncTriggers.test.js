@@ -1,37 +1,21 @@
 import { trackConnectivity } from '../../services/offline/connectivity';
 import { UPLOAD_DELAY_MS } from '../../services/offline/recordSync';
-import { createFakeApi, FAULTS } from '../../test/api.fake';
-import { createFakeDevice } from '../../test/device.fake';
-import { launchRuntime, settleRuntime, signInRuntime } from '../../test/launchRuntime';
-import {
-  buildFavorite,
-  buildNote,
-  getNotes,
-  saveFavorites,
-  saveNotes,
-} from '../../test/syncedRecords';
+import { FAULTS } from '../../test/api.fake';
+import { settleRuntime, signInRuntime } from '../../test/launchRuntime';
+import { getNotes, saveFavorites, saveNotes } from '../../test/syncedRecords';
+import { createSyncScenario } from '../../test/syncScenario';
 
 const TEN_MINUTES_MS = 600_000;
 
 let api, student, note, favorite, runtime, stopSync;
 
 beforeEach(async () => {
-  api = createFakeApi();
-  student = api.database.addStudent();
-  const fair = api.database.addFair();
-  const employer = api.database.addEmployer(fair);
-  note = buildNote(fair, employer);
-  favorite = buildFavorite(fair, employer);
-  runtime = await launchRuntime(createFakeDevice(api));
+  ({ api, favorite, note, runtime, student } = await createSyncScenario());
   trackConnectivity(runtime);
   stopSync = runtime.recordSync.startAutomaticSync();
 });
 
 afterEach(() => stopSync());
-
-function getRequestPatterns() {
-  return api.requests.map(({ pattern }) => pattern);
-}
 
 it('downloads at sign-in', async () => {
   api.database.notes.push({ ...note, userId: student.id });
@@ -70,7 +54,7 @@ describe('for a signed-in student', () => {
 
     await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS);
 
-    expect(getRequestPatterns()).toEqual(['PUT /notes']);
+    expect(api.getRequestPatterns()).toEqual(['PUT /notes']);
     expect(api.database.notes).toMatchObject([{ followUpDone: true }]);
   });
 
@@ -113,7 +97,7 @@ describe('for a signed-in student', () => {
     runtime.recordSync.syncNow();
     await settleRuntime();
 
-    expect(getRequestPatterns()).toEqual(['PUT /favorites', 'PUT /notes']);
+    expect(api.getRequestPatterns()).toEqual(['PUT /favorites', 'PUT /notes']);
   });
 
   it('uploads an edit that was made while a slow sync was in flight', async () => {
@@ -166,7 +150,7 @@ describe('for a signed-in student', () => {
     });
 
     it('stops after the first refusal', () => {
-      expect(getRequestPatterns()).toEqual(['PUT /favorites']);
+      expect(api.getRequestPatterns()).toEqual(['PUT /favorites']);
     });
 
     it('uploads the star at the next sign-in', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
 import {
   advanceTime,
+  getTexts,
   pressButton,
   pressControl,
   pressDialogButton,
@@ -15,8 +16,6 @@ beforeEach(() => {
   ({ api, database, fair, employer, recruiter, teammate, addSlot, addBooking, openConsole } =
     createRecruiterScenario());
 });
-
-const getTexts = (pattern) => screen.getAllByText(pattern).map(({ props }) => props.children);
 
 describe('the list', () => {
   it('sorts bookings into Now, Next and Earlier', async () => {

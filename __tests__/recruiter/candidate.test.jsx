@@ -6,8 +6,9 @@ import {
   pressControl,
   pressDialogButton,
   pullToRefresh,
+  setFairTime,
 } from '../../test/interactions';
-import { getFairInstant, PASSWORD } from '../../test/records';
+import { PASSWORD } from '../../test/records';
 import { createRecruiterScenario } from '../../test/recruiterScenario';
 
 const NOTE = 'Strong controls project.';
@@ -71,7 +72,7 @@ describe('the booking', () => {
   });
 
   it('can be marked once it has started', async () => {
-    jest.setSystemTime(Date.parse(getFairInstant('11:00')));
+    setFairTime('11:00');
     await openCandidate();
 
     await pressButton('Mark Maya as attended');

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FAULTS } from '../../test/api.fake';
-import { pressButton, pressControl, pullToRefresh } from '../../test/interactions';
-import { getFairInstant } from '../../test/records';
+import { pressButton, pressControl, pullToRefresh, setFairTime } from '../../test/interactions';
 import { createRecruiterScenario } from '../../test/recruiterScenario';
 
 const SWITCH_NAME = 'I’ll be there';
@@ -129,7 +128,7 @@ describe('the presence switch', () => {
   });
 
   it('is absent for a past fair', async () => {
-    jest.setSystemTime(Date.parse(getFairInstant('17:00')));
+    setFairTime('17:00');
 
     await openHome();
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCounselorScenario } from '../../test/counselorScenario';
-import { pressButton, pressControl } from '../../test/interactions';
+import { pressButton, pressControl, setFairTime } from '../../test/interactions';
 import { getFairInstant } from '../../test/records';
 import { TWO_DAY_HOURS } from '../../test/recruiterScenario';
 
@@ -55,7 +55,7 @@ describe('at a fair of several days', () => {
     Object.assign(fair, TWO_DAY_HOURS);
     addSlotWithBookings(getFairInstant('11:00'), ['attended']);
     addSlotWithBookings(getFairInstant('12:00', '2027-02-10'), ['booked', 'booked']);
-    jest.setSystemTime(Date.parse(getFairInstant('10:00', '2027-02-10')));
+    setFairTime('10:00', { date: '2027-02-10' });
     await openConsole('Report');
   });
 
@@ -82,7 +82,7 @@ it('lists the employers who take bookings but have no slots', async () => {
 it('opens the invite codes of an employer without slots', async () => {
   await openConsole('Report', 'Halcyon Robotics');
 
-  const request = api.requests.find(({ pattern }) => pattern === 'GET /invite-codes');
+  const [request] = api.getRequests('GET /invite-codes');
   expect(request.query.employerId).toBe(recruiter.employerId);
 });
 

@@ -29,9 +29,7 @@ function addBooking(bookedFair, employerName, student = maya) {
 }
 
 function getStudentQueries() {
-  return api.requests
-    .filter(({ pattern }) => pattern === 'GET /students')
-    .map(({ query }) => query);
+  return api.getRequests('GET /students').map(({ query }) => query);
 }
 
 describe('acceptance check 12', () => {

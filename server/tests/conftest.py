@@ -3,7 +3,7 @@
 import pytest
 from rest_framework.test import APIClient
 
-from tests import factories
+from tests import event_recorder, factories
 from tests.clients import create_client
 
 
@@ -11,6 +11,14 @@ from tests.clients import create_client
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture
+def published_events(settings):
+    """The (group name, event type) of each live update, recorded when its transaction commits."""
+    settings.EVENT_SENDER = f"{event_recorder.__name__}.record_event"
+    event_recorder.recorded_events.clear()
+    return event_recorder.recorded_events
 
 
 @pytest.fixture

@@ -47,7 +47,7 @@ export function validateCancellation(booking) {
   if (hasStarted(booking)) throw new Refusal(409, 'slot_started');
 }
 
-/** Cancels `booking` and frees its spot. */
+/** Cancels `booking` and decrements its slot's `bookedCount`. */
 export function releaseBooking(database, booking) {
   Object.assign(booking, { state: 'cancelled', cancelledAt: new Date().toISOString() });
   database.slots.find(({ id }) => id === booking.slotId).bookedCount -= 1;

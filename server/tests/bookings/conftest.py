@@ -1,17 +1,8 @@
 import pytest
 
-from tests.bookings import event_recorder
 from tests.bookings.helpers import create_slot
 from tests.clients import create_client
 from tests.factories import FairEmployerFactory, RecruiterFactory
-
-
-@pytest.fixture
-def published_events(settings):
-    """The (group name, event type) of each live update, recorded when its transaction commits."""
-    settings.EVENT_SENDER = f"{event_recorder.__name__}.record_event"
-    event_recorder.recorded_events.clear()
-    return event_recorder.recorded_events
 
 
 @pytest.fixture

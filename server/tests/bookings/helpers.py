@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from fairday.models.bookings import Booking, BookingState, Slot, WaitlistEntry
-from fairday.models.notifications import Notification
 from tests.factories import BookingFactory, FairEmployerFactory, SlotFactory, StudentFactory
 
 
@@ -69,7 +68,3 @@ def get_state(booking):
 
 def count_held_bookings(**filters):
     return Booking.objects.filter(state=BookingState.BOOKED, **filters).count()
-
-
-def get_notified_user_ids(kind):
-    return sorted(Notification.objects.filter(kind=kind).values_list("user_id", flat=True))

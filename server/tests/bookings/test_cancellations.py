@@ -15,10 +15,10 @@ from tests.bookings.helpers import (
     create_slot,
     create_waiting_student,
     get_booked_count,
-    get_notified_user_ids,
     get_state,
 )
 from tests.factories import BookingFactory
+from tests.fairs.helpers import get_notified_user_ids
 
 
 def test_student_cancellation_skips_started_bookings(started_booking, student, fair):
@@ -55,7 +55,7 @@ def test_recruiter_slot_deletion_skips_started_slots_and_colleagues(
 def test_recruiter_slot_deletion_notifies_the_students(booking, recruiter):
     delete_recruiter_future_slots(recruiter=recruiter)
 
-    assert get_notified_user_ids("booking_cancelled") == [booking.student_id]
+    assert get_notified_user_ids(kind="booking_cancelled") == [booking.student_id]
 
 
 def test_employer_slot_deletion_returns_only_its_future_bookings(

@@ -1,20 +1,16 @@
 import pytest
 
 from fairday.models.bookings import Booking, Slot
-from fairday.models.fairs import Fair
 from tests.bookings.helpers import post_booking, post_cancellation, post_slots
 from tests.factories import (
     FairFactory,
 )
+from tests.fairs.helpers import get_revision
 
 
 def get_directory_recruiter_ids(client, fair):
     [entry] = client.get(f"/fairs/{fair.id}/employers").json()
     return [recruiter["id"] for recruiter in entry["recruiters"]]
-
-
-def get_revision(fair):
-    return Fair.objects.get(id=fair.id).revision
 
 
 def put_presence(client, fair):

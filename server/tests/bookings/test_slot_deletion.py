@@ -3,11 +3,11 @@ import pytest
 from tests.bookings.helpers import (
     create_slot,
     get_booked_count,
-    get_notified_user_ids,
     get_state,
     update_record,
 )
 from tests.factories import BookingFactory
+from tests.fairs.helpers import get_notified_user_ids
 from tests.responses import get_outcome
 
 
@@ -29,7 +29,7 @@ def test_deleting_a_slot_with_three_bookings_notifies_those_three(
     recruiter_client.delete(f"/slots/{slot.id}")
 
     expected_user_ids = sorted(booking.student_id for booking in bookings)
-    assert get_notified_user_ids("booking_cancelled") == expected_user_ids
+    assert get_notified_user_ids(kind="booking_cancelled") == expected_user_ids
 
 
 def test_booking_keeps_the_details_of_its_deleted_slot(

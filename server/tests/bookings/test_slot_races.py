@@ -9,13 +9,13 @@ from fairday.models.bookings import Slot
 from tests.bookings.helpers import (
     count_held_bookings,
     get_booked_count,
-    get_notified_user_ids,
     post_booking,
     post_slots,
     update_record,
 )
 from tests.bookings.races import QUERY_DELAY_SECONDS, race_requests
 from tests.factories import FairEmployerFactory, StudentFactory
+from tests.fairs.helpers import get_notified_user_ids
 
 pytestmark = pytest.mark.usefixtures("transactional_db", "published_events")
 
@@ -41,7 +41,7 @@ def test_booking_against_slot_deletion_is_refused_or_cancelled_with_a_notice(slo
     booked_student_ids = sorted(slot.bookings.values_list("student", flat=True))
     assert set(booking_outcomes) <= {(201, None), (404, "slot_not_found")}
     assert (deletion_outcome, get_booked_count(slot), count_held_bookings()) == ((204, None), 0, 0)
-    assert get_notified_user_ids("booking_cancelled") == booked_student_ids
+    assert get_notified_user_ids(kind="booking_cancelled") == booked_student_ids
 
 
 def test_recruiter_gets_one_of_several_overlapping_slots_at_different_fairs(recruiter, fair):

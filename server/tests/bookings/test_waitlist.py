@@ -9,7 +9,6 @@ from tests.bookings.helpers import (
     create_later_bookings,
     create_other_employer_slot,
     create_waiting_student,
-    get_notified_user_ids,
     get_state,
     post_booking,
     post_cancellation,
@@ -19,6 +18,7 @@ from tests.bookings.helpers import (
 )
 from tests.clients import create_client
 from tests.factories import BookingFactory, FairEmployerFactory, UserFactory
+from tests.fairs.helpers import get_notified_user_ids
 from tests.responses import get_outcome
 
 
@@ -90,7 +90,7 @@ def test_cancellation_notifies_only_that_employers_waitlist(
 
     post_cancellation(student_client, booking)
 
-    assert get_notified_user_ids("waitlist_opening") == [waiting_student.id]
+    assert get_notified_user_ids(kind="waitlist_opening") == [waiting_student.id]
 
 
 def test_opening_books_nothing(student_client, booking, waiting_student):
@@ -102,7 +102,7 @@ def test_opening_books_nothing(student_client, booking, waiting_student):
 def test_reschedule_notifies_the_waitlist(student_client, booking, later_slot, waiting_student):
     post_reschedule(student_client, booking, later_slot)
 
-    assert get_notified_user_ids("waitlist_opening") == [waiting_student.id]
+    assert get_notified_user_ids(kind="waitlist_opening") == [waiting_student.id]
 
 
 def test_refused_reschedule_notifies_nobody(student_client, booking, later_slot, waiting_student):
@@ -110,13 +110,13 @@ def test_refused_reschedule_notifies_nobody(student_client, booking, later_slot,
 
     post_reschedule(student_client, booking, later_slot)
 
-    assert get_notified_user_ids("waitlist_opening") == []
+    assert get_notified_user_ids(kind="waitlist_opening") == []
 
 
 def test_series_of_new_slots_sends_one_notice(recruiter_client, fair, waiting_student):
     post_slots(recruiter_client, fair, slotCount=5)
 
-    assert get_notified_user_ids("waitlist_opening") == [waiting_student.id]
+    assert get_notified_user_ids(kind="waitlist_opening") == [waiting_student.id]
 
 
 def test_closed_slot_notifies_nobody(student_client, booking, waiting_student, time_machine):
@@ -124,7 +124,7 @@ def test_closed_slot_notifies_nobody(student_client, booking, waiting_student, t
 
     post_cancellation(student_client, booking)
 
-    assert (get_state(booking), get_notified_user_ids("waitlist_opening")) == ("cancelled", [])
+    assert (get_state(booking), get_notified_user_ids(kind="waitlist_opening")) == ("cancelled", [])
 
 
 def test_disabled_booking_notifies_nobody(student_client, booking, waiting_student, fair):
@@ -132,7 +132,7 @@ def test_disabled_booking_notifies_nobody(student_client, booking, waiting_stude
 
     post_cancellation(student_client, booking)
 
-    assert (get_state(booking), get_notified_user_ids("waitlist_opening")) == ("cancelled", [])
+    assert (get_state(booking), get_notified_user_ids(kind="waitlist_opening")) == ("cancelled", [])
 
 
 def create_overlapping_booking(student, fair):
@@ -157,7 +157,7 @@ def test_student_who_could_not_book_the_time_is_skipped(
 
     post_cancellation(student_client, booking)
 
-    assert get_notified_user_ids("waitlist_opening") == [waiting_student.id]
+    assert get_notified_user_ids(kind="waitlist_opening") == [waiting_student.id]
 
 
 @pytest.mark.parametrize("student_count", [1, 10])
@@ -169,7 +169,9 @@ def test_cancellation_query_count_is_constant(
     with django_assert_num_queries(13):
         post_cancellation(student_client, booking)
 
-    assert get_notified_user_ids("waitlist_opening") == sorted(student.id for student in students)
+    assert get_notified_user_ids(kind="waitlist_opening") == sorted(
+        student.id for student in students
+    )
 
 
 @pytest.mark.parametrize("entry_count", [1, 10])

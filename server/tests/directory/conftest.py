@@ -1,9 +1,5 @@
 import pytest
 
-from tests.bookings.conftest import published_events
-
-__all__ = ["published_events"]
-
 
 @pytest.fixture
 def directory_path(fair):

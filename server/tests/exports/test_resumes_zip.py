@@ -11,22 +11,22 @@ from tests.queries import count_queries
 
 @pytest.fixture
 def download_entries(recruiter_client, fair):
-    def download():
+    def read_archive_entries():
         response = recruiter_client.get(f"/fairs/{fair.id}/resumes.zip")
         with ZipFile(BytesIO(response.getvalue())) as archive:
             return {name: archive.read(name) for name in archive.namelist()}
 
-    return download
+    return read_archive_entries
 
 
 @pytest.fixture
 def create_booking(fair_employer):
-    def create(student_name, **fields):
+    def create_named_booking(student_name, **fields):
         return BookingFactory(
             slot__fair_employer=fair_employer, student__display_name=student_name, **fields
         )
 
-    return create
+    return create_named_booking
 
 
 def test_archive_holds_each_resume_under_its_student_name(create_booking, download_entries):

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from django.utils import timezone
 
+from fairday.models.fairs import Fair
 from fairday.models.notifications import Notification, OutboxMessage, OutboxTransport
 from tests.factories import FairFactory
 
@@ -19,8 +20,12 @@ def get_invalid_field_names(response):
     return [field_path.split(".")[0] for field_path in response.json()["fields"]]
 
 
-def get_notified_user_ids():
-    return sorted(Notification.objects.values_list("user_id", flat=True))
+def get_revision(fair):
+    return Fair.objects.get(id=fair.id).revision
+
+
+def get_notified_user_ids(**filters):
+    return sorted(Notification.objects.filter(**filters).values_list("user_id", flat=True))
 
 
 def get_emailed_user_ids():

@@ -6,8 +6,10 @@ from fairday.models.employers import Employer
 from fairday.models.fairs import Fair, FairEmployer
 from fairday.models.notifications import Notification
 from tests.factories import BookingFactory, FairEmployerFactory, FairFactory, FavoriteFactory
+from tests.fairs.helpers import get_revision
 from tests.imports.files import build_csv, read_fixture
 from tests.imports.reports import get_counts, get_rows_and_codes
+from tests.queries import count_queries
 
 CLEAN = read_fixture("clean.csv")
 CLEAN_HEADER = CLEAN.splitlines(keepends=True)[0]
@@ -19,10 +21,6 @@ def halcyon(import_file):
     """The fair employer that clean.csv places at booth A02."""
     import_file(CLEAN)
     return FairEmployer.objects.get(employer__name=HALCYON)
-
-
-def get_revision(fair):
-    return Fair.objects.get(id=fair.id).revision
 
 
 @pytest.mark.parametrize(
@@ -139,15 +137,13 @@ def test_first_or_respelled_booth_code_sends_no_notice(import_file, fair, stored
 
 
 def test_query_count_does_not_grow_with_the_rows(import_file, fair):
-    def count_queries(row_count):
+    def count_import_queries(row_count):
         entries = FairEmployerFactory.create_batch(row_count, fair=fair)
         rows = [["Name", "Booth", "Description"]]
         for entry in entries:
             FavoriteFactory(fair_employer=entry)
             rows.append([entry.employer.name, "Z1", "Updated"])
             rows.append([f"{entry.employer.name} Labs", "Z2", "Created"])
-        with CaptureQueriesContext(connection) as queries:
-            import_file(build_csv(*rows))
-        return len(queries)
+        return count_queries(lambda: import_file(build_csv(*rows)))
 
-    assert count_queries(40) == count_queries(2)
+    assert count_import_queries(40) == count_import_queries(2)
