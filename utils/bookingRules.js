@@ -36,13 +36,13 @@ export function findStudentRestriction({ user, fairBookings, employerId, now }) 
   return fairBookings.filter(isHeld).length >= MAX_BOOKINGS_PER_FAIR ? 'limitReached' : undefined;
 }
 
-export function countOpenSpots(slot) {
+export function getRemainingCapacity(slot) {
   return slot.capacity - slot.bookedCount;
 }
 
 export function isSlotOpen(slot, now) {
   const closingTime = getStartTime(slot) - BOOKING_CUTOFF_MINUTES * millisecondsInMinute;
-  return countOpenSpots(slot) > 0 && now < closingTime;
+  return getRemainingCapacity(slot) > 0 && now < closingTime;
 }
 
 /**

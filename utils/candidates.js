@@ -1,5 +1,5 @@
 import i18n from '../localization/i18n';
-import { countOpenSpots, isSlotOpen } from './bookingRules';
+import { getRemainingCapacity, isSlotOpen } from './bookingRules';
 
 export function getStudentName(booking) {
   return booking.studentName ?? i18n.t('recruiter:deletedStudent');
@@ -15,8 +15,8 @@ export function countSharedResumes(bookings) {
 }
 
 /** Counts only the spots that a student can still book at `now`. */
-export function countBookableSpots(slots, now) {
+export function sumBookableCapacity(slots, now) {
   return slots
     .filter((slot) => isSlotOpen(slot, now))
-    .reduce((spotCount, slot) => spotCount + countOpenSpots(slot), 0);
+    .reduce((capacity, slot) => capacity + getRemainingCapacity(slot), 0);
 }

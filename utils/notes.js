@@ -1,6 +1,5 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import i18n from '../localization/i18n';
-import { formatIsoDate, formatShortDate, formatTime } from './fairTime';
+import { countElapsedDays, formatShortDate, formatTime } from './fairTime';
 import { formatBooth, joinDetails } from './text';
 
 export const NOTE_FILTERS = {
@@ -56,8 +55,7 @@ export function formatEmployerLocation(employer) {
 
 /** Returns "11:18 AM", "Yesterday" or "Feb 7". */
 export function formatNoteTime(instant, timezone, now) {
-  const getDayNumber = (time) => Date.parse(formatIsoDate(time, timezone)) / millisecondsInDay;
-  const elapsedDayCount = getDayNumber(now) - getDayNumber(instant);
+  const elapsedDayCount = countElapsedDays(instant, timezone, now);
   if (elapsedDayCount === 0) return formatTime(instant, timezone);
   return elapsedDayCount === 1 ? i18n.t('notes:yesterday') : formatShortDate(instant, timezone);
 }

@@ -13,7 +13,7 @@ const LETTER_REPLACEMENTS = {
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** Removes case, accents and punctuation: "L'Oréal" becomes "loreal". */
-export function normalizeText(text) {
+function normalizeText(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CONTROL_RADIUS } from '../../constants/theme';
-import { countOpenSpots } from '../../utils/bookingRules';
+import { getRemainingCapacity } from '../../utils/bookingRules';
 import { formatTime } from '../../utils/fairTime';
 import { Text, Touchable } from '../common';
 
@@ -33,7 +33,7 @@ export default function SlotTile({ slot, timezone, showsLength, isSelected, onPr
         </Text>
       )}
       <Text variant="bodySmall" color={text}>
-        {slot.isBusy ? t('busy') : t('spots', { count: countOpenSpots(slot) })}
+        {slot.isBusy ? t('busy') : t('spots', { count: getRemainingCapacity(slot) })}
       </Text>
     </Touchable>
   );

@@ -13,7 +13,7 @@ export default function ScheduleEmptyView({ schedule }) {
   const reason = getEmptyReason(schedule);
   const isSlotsView = schedule.view === 'slots';
   const actionsByReason = {
-    noneOwn: { label: t('console.showTeam'), onPress: () => schedule.setIsOnlyMine(false) },
+    noneOwn: { label: t('console.showTeam'), onPress: () => schedule.setIsOwnFilterEnabled(false) },
     noBookings: { label: t('slots.show'), onPress: () => schedule.setView('slots') },
   };
 

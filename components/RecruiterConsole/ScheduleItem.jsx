@@ -10,16 +10,16 @@ import SlotRow from './SlotRow';
 export default function ScheduleItem({ item, index, schedule }) {
   const { t } = useTranslation('recruiter');
   const { type, appointment, isFirst, isLast } = item;
-  const { isOnlyMine, setIsOnlyMine } = schedule;
+  const { isOwnFilterEnabled, setIsOwnFilterEnabled } = schedule;
 
   if (type === 'heading') {
     const filterToggle = index === 0 && (
       <TextButton
         role="checkbox"
-        aria-checked={isOnlyMine}
-        icon={isOnlyMine ? 'checkbox' : 'square-outline'}
+        aria-checked={isOwnFilterEnabled}
+        icon={isOwnFilterEnabled ? 'checkbox' : 'square-outline'}
         label={t('console.onlyMine')}
-        onPress={() => setIsOnlyMine(!isOnlyMine)}
+        onPress={() => setIsOwnFilterEnabled(!isOwnFilterEnabled)}
       />
     );
     return (

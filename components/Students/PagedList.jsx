@@ -1,32 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../constants/theme';
-import { Callout, CardSegment, StaleDataCallout, VirtualList } from '../common';
+import { CardSegment, NextPageStatus, StaleDataCallout, VirtualList } from '../common';
 
 const getRecordId = (record) => record.id;
 
-function NextPageStatus({ query }) {
-  const { colors } = useTheme();
-  const { t } = useTranslation('report');
-
-  if (query.isFetchingNextPage) {
-    const label = t('students.loadingPage');
-    return <ActivityIndicator aria-label={label} color={colors.primary} style={styles.status} />;
-  }
-  if (!query.isFetchNextPageError) return null;
-  return (
-    <Callout
-      tone="warning"
-      title={t('students.pageFailed')}
-      action={{ label: t('common:tryAgain'), onPress: () => query.fetchNextPage() }}
-      style={styles.status}
-    />
-  );
-}
-
 /** Lists the records of a `usePagedQuery`, and loads its next page near the end. */
 export default function PagedList({ query, timezone, emptyView, renderRow }) {
+  const { t } = useTranslation('report');
   const { data: records, hasNextPage, isFetchingNextPage, isFetchNextPageError } = query;
   const lastIndex = records.length - 1;
   // The rows of the previous search have no load time.
@@ -52,7 +33,7 @@ export default function PagedList({ query, timezone, emptyView, renderRow }) {
       onRefresh={query.refetch}
       onEndReached={loadNextPage}
       ListHeaderComponent={header}
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={<NextPageStatus query={query} errorTitle={t('students.pageFailed')} />}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
           {renderRow(item)}
@@ -64,5 +45,4 @@ export default function PagedList({ query, timezone, emptyView, renderRow }) {
 
 const styles = StyleSheet.create({
   header: { gap: CARD_GAP },
-  status: { marginTop: CARD_GAP },
 });

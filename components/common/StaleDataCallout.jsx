@@ -3,13 +3,13 @@ import useQueryFreshness from '../../hooks/common/useQueryFreshness';
 import useUpdatedTime from '../../hooks/common/useUpdatedTime';
 import Callout from './Callout';
 
-/** Says how old the data of `query` is while it cannot be refreshed. Otherwise renders `fallback`. */
-export default function StaleDataCallout({ query, timezone, fallback = null }) {
+/** Says how old the data of `query` is while it cannot be refreshed. */
+export default function StaleDataCallout({ query, timezone }) {
   const { t } = useTranslation();
   const time = useUpdatedTime(query, timezone);
   const freshness = useQueryFreshness(query);
 
-  if (freshness === 'fresh' || query.data === undefined) return fallback;
+  if (freshness === 'fresh' || query.data === undefined) return null;
 
   if (freshness === 'offline') {
     return (

@@ -6,7 +6,7 @@ import useServices from '../common/useServices';
 
 /**
  * `useApiMutation` for a `request` that answers with one of the student's bookings. The answer goes
- * straight into the cache, because the refetch that follows may never complete in a crowded hall.
+ * straight into the cache, because the refetch that follows may never complete on a slow network.
  */
 export default function useBookingMutation(request, { invalidatedKeys = [], ...options }) {
   const { queryClient } = useServices();

@@ -8,25 +8,25 @@ const ITEM_BUILDERS = { bookings: listBookingItems, slots: listSlotItems };
 export default function useConsoleItems({ fair, bookings, slots, now }) {
   const { recruiterId } = useAccount().user;
   const [view, setView] = useState('bookings');
-  const [isOnlyMine, setIsOnlyMine] = useState(false);
+  const [isOwnFilterEnabled, setIsOwnFilterEnabled] = useState(false);
 
   const teamAppointments = view === 'bookings' ? bookings : slots;
   // Formatting hundreds of dates is too slow to repeat on each clock tick.
   const transitionTime = getLatestTransitionTime(teamAppointments, now);
   const items = useMemo(() => {
-    const appointments = isOnlyMine
+    const appointments = isOwnFilterEnabled
       ? teamAppointments.filter((appointment) => appointment.recruiterId === recruiterId)
       : teamAppointments;
     const listItems = ITEM_BUILDERS[view];
     return listItems(appointments, { fair, now: transitionTime, ownRecruiterId: recruiterId });
-  }, [fair, isOnlyMine, recruiterId, teamAppointments, transitionTime, view]);
+  }, [fair, isOwnFilterEnabled, recruiterId, teamAppointments, transitionTime, view]);
 
   return {
     items,
     view,
-    isOnlyMine,
+    isOwnFilterEnabled,
     hasNoMatch: items.length === 0 && teamAppointments.length > 0,
     setView,
-    setIsOnlyMine,
+    setIsOwnFilterEnabled,
   };
 }

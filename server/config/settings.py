@@ -179,7 +179,7 @@ LOGGING = {
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
-        # Django logs every 4xx response at WARNING; a booking rush answers thousands of 409s.
+        # Django logs every 4xx response at WARNING; a burst of bookings gets thousands of 409s.
         "django.request": {"level": "ERROR"},
         # pypdf's warnings quote the content of the résumé that it parses.
         "pypdf": {"level": "CRITICAL"},

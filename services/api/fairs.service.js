@@ -1,4 +1,4 @@
-/** @import { DirectoryItem, Fair } from './schema' */
+/** @import { DirectoryEntry, Fair } from './schema' */
 
 // On Android the timeout covers the whole body, and a directory is large for a slow link.
 const DIRECTORY_TIMEOUT_MS = 90_000;
@@ -21,7 +21,7 @@ export async function fetchFair(httpClient, fairId) {
   return response.data;
 }
 
-/** @returns {Promise<DirectoryItem[]>} */
+/** @returns {Promise<DirectoryEntry[]>} */
 export async function fetchDirectory(httpClient, fairId) {
   const response = await httpClient.get(`/fairs/${fairId}/employers`, {
     timeout: DIRECTORY_TIMEOUT_MS,

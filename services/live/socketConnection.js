@@ -19,7 +19,7 @@ export function createSocketConnection({ url, createSocket, onOpen, onMessage, o
   let failureCount = 0;
   let timeoutId;
 
-  /** The connection waits for one thing at a time: a response, the next ping or the next attempt. */
+  /** Only one timer is pending: for a response, the next ping or the next attempt. */
   function replaceTimeout(callback, delayMs) {
     clearTimeout(timeoutId);
     timeoutId = setTimeout(callback, delayMs);

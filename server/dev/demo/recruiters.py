@@ -69,7 +69,7 @@ def generate_team(
         yield next(names), title, slot_pattern if demo_employer.has_slots else WALK_UP_ONLY
 
 
-def staff_booths(
+def assign_recruiters(
     fair_employers: Iterable[FairEmployer], slot_patterns: dict[Recruiter, SlotPattern]
 ) -> list[Slot]:
     """Mark each employer's recruiters present, and return their slots unsaved."""

@@ -17,7 +17,11 @@ from dev.demo.fair_templates import (
 )
 from dev.demo.fairs import create_directory, create_fair
 from dev.demo.names import generate_names
-from dev.demo.recruiters import LOGIN_RECRUITER_PATTERN, create_background_recruiters, staff_booths
+from dev.demo.recruiters import (
+    LOGIN_RECRUITER_PATTERN,
+    assign_recruiters,
+    create_background_recruiters,
+)
 from dev.demo.resumes import create_resumes
 from dev.demo.student_activity import create_student_activity
 from dev.demo.users import create_background_students, create_login_users
@@ -52,7 +56,7 @@ def seed_demo_data() -> None:
         fair_employers = create_directory(template, fair, employers[template.school_name])
         students = create_background_students(fair.school, islice(names, template.student_count))
         builder = BookingBuilder(
-            staff_booths(fair_employers, slot_patterns),
+            assign_recruiters(fair_employers, slot_patterns),
             attendance_marked_until=fairs[CURRENT_FAIR].starts_at + MIN_ELAPSED_TIME,
         )
         if template is CURRENT_FAIR:

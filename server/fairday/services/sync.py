@@ -33,7 +33,7 @@ def sync_records(
     lock_user(user.id)
     records_by_index, rejected_records = build_records(model, user, values_by_index)
     own_records = model.objects.filter(user=user)
-    winning_records = select_winning_records(own_records, records_by_index.values())
+    winning_records = select_newer_records(own_records, records_by_index.values())
     replace_records(model, user, winning_records)
 
     stored_keys = {record.sync_key for record in own_records.only("fair_employer")}
@@ -70,15 +70,15 @@ def get_fair_employer_ids(records: Collection[Mapping[str, Any]]) -> dict[tuple[
     return {(fair_id, employer_id): row_id for fair_id, employer_id, row_id in rows}
 
 
-def select_winning_records(
+def select_newer_records(
     stored_records: Iterable[RecordT], incoming_records: Iterable[RecordT]
 ) -> list[RecordT]:
     """Return the incoming records to store, with future times clamped to the server's clock."""
     now = truncate_to_milliseconds(timezone.now())
     stored_by_key = {record.sync_key: record for record in stored_records}
-    winners_by_key: dict[UUID, RecordT] = {}
+    newer_by_key: dict[UUID, RecordT] = {}
     for record in incoming_records:
-        current = winners_by_key.get(record.sync_key) or stored_by_key.get(record.sync_key)
+        current = newer_by_key.get(record.sync_key) or stored_by_key.get(record.sync_key)
         claimed_time = record.updated_at
         record.updated_at = min(claimed_time, now)
         if current:
@@ -89,8 +89,8 @@ def select_winning_records(
             record.claimed_future_time = current.claimed_future_time
         if claimed_time > now:
             record.claimed_future_time = max(claimed_time, record.claimed_future_time or now)
-        winners_by_key[record.sync_key] = record
-    return list(winners_by_key.values())
+        newer_by_key[record.sync_key] = record
+    return list(newer_by_key.values())
 
 
 def replace_records(model: type[RecordT], user: User, records: Collection[RecordT]) -> None:
