@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { setFairTime } from '../../test/interactions';
 import { createFakeApi, FAULTS } from '../test/api.fake';
-import { enterText, pressButton } from '../test/interactions';
+import { enterText, pressButton, setFairTime } from '../test/interactions';
 import { getFairInstant } from '../test/records';
 import renderApp from '../test/renderApp';
 

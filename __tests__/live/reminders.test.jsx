@@ -4,7 +4,6 @@ import createBookingScenario from '../../test/bookingScenario';
 import { createFakeDevice } from '../../test/device.fake';
 import { pressButton, pressControl, pressDialogButton, setFairTime } from '../../test/interactions';
 import { waitForLiveUpdate } from '../../test/liveSteps';
-import { getFairInstant } from '../../test/records';
 import renderApp from '../../test/renderApp';
 
 const REMINDER = {

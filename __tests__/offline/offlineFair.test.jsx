@@ -11,7 +11,6 @@ import {
 } from '../../test/interactions';
 import { setPhoneClockError } from '../../test/launchRuntime';
 import { layOutPlan, PLAN_FIELDS } from '../../test/planInteractions';
-import { getFairInstant } from '../../test/records';
 import renderApp from '../../test/renderApp';
 
 let api, fair, employer;
