@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { signInThroughApp, signUpThroughApp, uploadResumeThroughApp } from './support/account';
-import { expect, getButton, openApp, test } from './support/app';
+import { expect, getButton, getRow, openApp, test } from './support/app';
 import { createOffer } from './support/booking';
-import { getRow } from './support/counselor';
-import { downloadFile } from './support/recruiter';
+import { downloadFile } from './support/interactions';
 import { createFair, RESUME_PATH } from './support/server';
 
 const EMPLOYER_NAME = 'Tidewell Infrastructure';

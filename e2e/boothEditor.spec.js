@@ -8,6 +8,7 @@ import {
   PLAN_PATH,
   tapPlan,
 } from './support/floorPlan';
+import { pickFile } from './support/interactions';
 import { createFair } from './support/server';
 import { dragTouch } from './support/touch';
 
@@ -29,9 +30,7 @@ function expectPosition(actual, expected) {
 test('a counselor uploads a floor plan', async ({ page, counselor }) => {
   await openPlanSetup(page, counselor, await createFair(counselor));
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Upload floor plan').tap();
-  await (await fileChooser).setFiles(PLAN_PATH);
+  await pickFile(getButton(page, 'Upload floor plan'), PLAN_PATH);
 
   await expect(getPlan(page).locator('img')).toBeVisible();
 });

@@ -1,17 +1,20 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { getField } from './support/account';
-import { expect, getButton, getVisibleText, test as baseTest } from './support/app';
 import {
-  buildCsvFile,
-  confirmDialog,
+  expect,
+  getButton,
+  getField,
   getRow,
-  HANDSHAKE_EXPORT_PATH,
-  openConsole,
+  getVisibleText,
+  test as baseTest,
+} from './support/app';
+import { buildCsvFile, HANDSHAKE_EXPORT_PATH, openConsole } from './support/counselor';
+import {
+  confirmDialog,
+  downloadFile,
   pickDateTime,
   pickFile,
   pickOption,
-} from './support/counselor';
+} from './support/interactions';
 import { createEmployer, createFair, createRecruiter, getFairInstant } from './support/server';
 
 const LOGO_PATH = path.join(__dirname, '../assets/icon.png');
@@ -55,11 +58,9 @@ test.describe('import', () => {
   });
 
   test('the template is shared as a CSV file', async ({ page }) => {
-    const download = page.waitForEvent('download');
+    const { bytes } = await downloadFile(getButton(page, 'Share the template'));
 
-    await getButton(page, 'Share the template').tap();
-
-    expect(readFileSync(await (await download).path(), 'utf8')).toContain('Name,Booth,');
+    expect(bytes.toString()).toContain('Name,Booth,');
   });
 
   test('a Handshake export is imported for the chosen day', async ({ page }) => {

@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { getField, signUpThroughApp, uploadResumeThroughApp } from './support/account';
-import { expect, getButton, getVisibleText, openApp, test } from './support/app';
+import { signUpThroughApp, uploadResumeThroughApp } from './support/account';
+import { expect, getButton, getField, getRow, getVisibleText, openApp, test } from './support/app';
+import { buildCsvFile } from './support/counselor';
+import { PLAN_PATH, tapPlan } from './support/floorPlan';
 import {
-  buildCsvFile,
   confirmDialog,
-  getRow,
+  downloadFile,
   pickDateTime,
   pickFile,
   pickOption,
-} from './support/counselor';
-import { PLAN_PATH, tapPlan } from './support/floorPlan';
-import { downloadFile } from './support/recruiter';
+} from './support/interactions';
 import { createSchool, FAIR_DATE, runPython } from './support/server';
 
 const EMPLOYER_NAME = 'Halcyon Robotics';

@@ -1,6 +1,13 @@
-import { getField } from './support/account';
-import { expect, getButton, getVisibleText, openApp, test as appTest } from './support/app';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  openApp,
+  test as appTest,
+} from './support/app';
 import { bookSlot, createOffer, getBookTimePath, getMyDayPath } from './support/booking';
+import { confirmDialog } from './support/interactions';
 import { createFair, createStudent, getFairInstant } from './support/server';
 
 const test = appTest.extend({
@@ -54,7 +61,7 @@ test('a slot vanishes when another student books it, and the waitlist is told wh
   await expect(getVisibleText(page, 'You’re on the waitlist')).toBeVisible();
   await getButton(otherPage, /15 min · Booth B12/).tap();
   await getButton(otherPage, 'Cancel booking').tap();
-  await getButton(otherPage.getByRole('alertdialog'), 'Cancel booking').tap();
+  await confirmDialog(otherPage, 'Cancel booking');
 
   await getButton(page, 'Open inbox').tap();
   await getButton(page, new RegExp(`A time opened with ${employer.name}`)).tap();

@@ -1,6 +1,6 @@
 import { expect, getButton, getVisibleText, openApp, test } from './support/app';
 import { bookSlot, createOffer, getMyDayPath, starEmployers } from './support/booking';
-import { downloadFile } from './support/recruiter';
+import { confirmDialog, downloadFile } from './support/interactions';
 import { createEmployer, createFair, createStudent } from './support/server';
 import { dragTouch, getCenterPoint } from './support/touch';
 
@@ -100,7 +100,7 @@ test.describe('a booking', () => {
   test('acceptance check 11: is cancelled and frees its spot', async ({ page }) => {
     await getButton(page, /Corvane/).tap();
     await getButton(page, 'Cancel booking').tap();
-    await getButton(page.getByRole('alertdialog'), 'Cancel booking').tap();
+    await confirmDialog(page, 'Cancel booking');
 
     await expect(getVisibleText(page, 'Your day is open')).toBeVisible();
     expect(await fetchBookedCounts()).toEqual([0, 0]);

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { expect, getButton, getVisibleText, test } from './support/app';
+import { expect, getButton, getRow, getVisibleText, test } from './support/app';
 import { bookSlot, createOffer } from './support/booking';
-import { getRow, openConsole, pickDateTime } from './support/counselor';
-import { downloadFile, openRecruiterConsole } from './support/recruiter';
+import { openConsole } from './support/counselor';
+import { downloadFile, pickDateTime } from './support/interactions';
+import { openRecruiterConsole } from './support/recruiter';
 import {
   createCounselor,
   createFair,

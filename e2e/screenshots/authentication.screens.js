@@ -1,5 +1,5 @@
-import { getField, signInThroughApp } from '../support/account';
-import { expect, getButton, getVisibleText, openApp, test } from '../support/app';
+import { signInThroughApp } from '../support/account';
+import { expect, getButton, getField, getVisibleText, openApp, test } from '../support/app';
 import { createEmail, createStudent, findFair } from '../support/server';
 import { captureOffline, captureScreen } from './capture';
 

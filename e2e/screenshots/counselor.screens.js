@@ -1,5 +1,14 @@
-import { expect, getButton, getVisibleText, matchApiPath, openApp, test } from '../support/app';
-import { getRow, openConsole, pickDateTime } from '../support/counselor';
+import {
+  expect,
+  getButton,
+  getRow,
+  getVisibleText,
+  matchApiPath,
+  openApp,
+  test,
+} from '../support/app';
+import { openConsole } from '../support/counselor';
+import { pickDateTime } from '../support/interactions';
 import { createFair, signInDemoAccount } from '../support/server';
 import { captureLoadingAndError, captureOffline, captureScreen } from './capture';
 

@@ -1,11 +1,6 @@
-import { expect, getButton, getVisibleText, test } from '../support/app';
-import {
-  buildCsvFile,
-  getRow,
-  HANDSHAKE_EXPORT_PATH,
-  openConsole,
-  pickFile,
-} from '../support/counselor';
+import { expect, getButton, getRow, getVisibleText, test } from '../support/app';
+import { buildCsvFile, HANDSHAKE_EXPORT_PATH, openConsole } from '../support/counselor';
+import { pickFile } from '../support/interactions';
 import { createEmployer, createFair, createRecruiter, signInDemoAccount } from '../support/server';
 import { captureOffline, captureScreen } from './capture';
 

@@ -1,5 +1,12 @@
-import { getField } from '../support/account';
-import { expect, getButton, getVisibleText, matchApiPath, openApp, test } from '../support/app';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  matchApiPath,
+  openApp,
+  test,
+} from '../support/app';
 import { getMyDayPath } from '../support/booking';
 import { findFair, signInDemoAccount } from '../support/server';
 import { captureLoadingAndError, captureOffline, captureScreen } from './capture';

@@ -1,5 +1,4 @@
-import { expect, getButton, getVisibleText, openApp, test } from '../support/app';
-import { getRow } from '../support/counselor';
+import { expect, getButton, getRow, getVisibleText, openApp, test } from '../support/app';
 import { openRecruiterConsole } from '../support/recruiter';
 import { rewriteResponse } from '../support/responses';
 import { signInDemoAccount } from '../support/server';

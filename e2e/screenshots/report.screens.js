@@ -1,5 +1,5 @@
-import { expect, getButton, getVisibleText, test } from '../support/app';
-import { getRow, openConsole } from '../support/counselor';
+import { expect, getButton, getRow, getVisibleText, test } from '../support/app';
+import { openConsole } from '../support/counselor';
 import { rewriteResponse } from '../support/responses';
 import { createFair, signInDemoAccount } from '../support/server';
 import { captureLoadingAndError, captureOffline, captureScreen } from './capture';

@@ -1,11 +1,8 @@
 // Fills the account forms as a user would. Each helper starts on the screen that it names.
 
-import { expect, getButton } from './app';
+import { expect, getButton, getField } from './app';
+import { pickFile } from './interactions';
 import { createEmail, PASSWORD, RESUME_PATH } from './server';
-
-export function getField(page, label) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
 
 /** Submits Sign in. The guest data dialog, if it follows, is left to the caller. */
 export async function signInThroughApp(page, { email, password = PASSWORD }) {
@@ -55,9 +52,7 @@ export async function signUpThroughApp(
 
 /** Uploads a first résumé from Profile. `file` is a path or `{ name, mimeType, buffer }`. */
 export async function uploadResumeThroughApp(page, file = RESUME_PATH) {
-  const fileChooser = page.waitForEvent('filechooser');
   const uploadButton = getButton(page, 'Upload résumé');
-  await uploadButton.tap();
-  await (await fileChooser).setFiles(file);
+  await pickFile(uploadButton, file);
   await expect(uploadButton.or(page.getByRole('progressbar', { name: 'Uploading' }))).toBeHidden();
 }

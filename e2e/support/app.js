@@ -45,3 +45,12 @@ export function getButton(scope, name) {
 export function getVisibleText(scope, text) {
   return scope.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
 }
+
+export function getField(page, label) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+/** Returns the pressable row or card that has the text `title`. */
+export function getRow(page, title) {
+  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+}
