@@ -16,7 +16,7 @@ import useCounselorConsole from '../hooks/useCounselorConsole';
 import { formatFairDates } from '../utils/fairTime';
 import { joinDetails } from '../utils/text';
 
-const SUMMARY_HEIGHT = 174;
+const SUMMARY_HEIGHT = 190;
 
 export default function CounselorConsoleScreen({ route }) {
   const { t } = useTranslation('counselor');

@@ -10,7 +10,7 @@ export default function RecruiterConsoleScreen({ route }) {
   const { fair, employer, employerName, fairQuery, bookingsQuery } = recruiterConsole;
   const layoutProps = {
     title: employerName,
-    subtitle: joinDetails([fair?.name, employer && formatBooth(employer.boothCode)]),
+    subtitle: joinDetails([employer && formatBooth(employer.boothCode), fair?.name]),
   };
 
   if (fair && bookingsQuery.data) {

@@ -39,7 +39,7 @@ describe('search', () => {
   it.each(['lumiere', 'c7'])('keeps only the match of "%s"', async (searchText) => {
     await openConsole('Employers');
 
-    await enterText('Search name or booth', searchText);
+    await enterText('Search by name or booth', searchText);
 
     expect(screen.getByText('Lumière Capital')).toBeOnTheScreen();
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
@@ -47,7 +47,7 @@ describe('search', () => {
 
   it('can be cleared when nothing matches', async () => {
     await openConsole('Employers');
-    await enterText('Search name or booth', 'veterinary');
+    await enterText('Search by name or booth', 'veterinary');
 
     await pressButton('Clear search');
 

@@ -82,7 +82,7 @@ describe('without a plan', () => {
     await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Upload floor plan' })).toBeDisabled();
-    expect(screen.getByText('You’re offline. Connect to upload a picture.')).toBeOnTheScreen();
+    expect(screen.getByText('You’re offline. Reconnect to upload a picture.')).toBeOnTheScreen();
   });
 });
 

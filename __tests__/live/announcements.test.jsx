@@ -166,7 +166,9 @@ describe('a counselor', () => {
     await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Send announcement' })).toBeDisabled();
-    expect(screen.getByText('You’re offline. Connect to send an announcement.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('You’re offline. Reconnect to send an announcement.'),
+    ).toBeOnTheScreen();
   });
 
   it('is asked before leaving a draft', async () => {

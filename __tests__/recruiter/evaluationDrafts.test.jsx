@@ -26,7 +26,7 @@ describe('a note that is left offline', () => {
   });
 
   it('is marked in the list', () => {
-    expect(screen.getByRole('button', { name: 'Maya' })).toHaveTextContent(/Not saved yet/);
+    expect(screen.getByRole('button', { name: 'Maya' })).toHaveTextContent(/Unsaved draft/);
   });
 
   it('can be saved after a restart', async () => {
@@ -55,7 +55,7 @@ it.each(['lostRequest', 'noAnswer'])('keeps a note that is left after %s', async
 
   await pressButton('Back');
 
-  expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+  expect(screen.getByText('Unsaved draft')).toBeOnTheScreen();
 });
 
 it('keeps no draft of a note that was saved without a response', async () => {

@@ -122,6 +122,15 @@ test('recruiter console loading and error', async ({ page }) => {
   });
 });
 
+test('slot editor loading and error', async ({ page }) => {
+  async function openScreen() {
+    await openConsole(page);
+    await page.getByRole('radio', { name: 'Slots' }).tap();
+    await getButton(page, 'Add slots').tap();
+  }
+  await captureLoadingAndError(page, { name: 'slot-editor', pathPattern: SLOTS_PATH, openScreen });
+});
+
 test('candidate', async ({ page }) => {
   await replaceBookings(page, [[30, { studentName: 'Wei Zhang' }]]);
   await openConsole(page);
@@ -133,6 +142,6 @@ test('candidate', async ({ page }) => {
 
   await page.context().setOffline(true);
   await getButton(page, 'Back').tap();
-  await page.getByText('Not saved yet').scrollIntoViewIfNeeded();
+  await page.getByText('Unsaved draft').scrollIntoViewIfNeeded();
   await captureScreen(page, 'recruiter-console-unsaved');
 });
