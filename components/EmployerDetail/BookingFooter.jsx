@@ -4,15 +4,7 @@ import { ROUTES } from '../../constants/routes';
 import useIsOnline from '../../hooks/common/useIsOnline';
 import useFairNavigation from '../../hooks/fair/useFairNavigation';
 import { formatBookedLabel } from '../../utils/employerLabels';
-import { Button, Text } from '../common';
-
-function Caption({ text }) {
-  return (
-    <Text variant="bodySmall" color="onSurfaceMuted" style={styles.caption}>
-      {text}
-    </Text>
-  );
-}
+import { Button, DisabledReason, Text } from '../common';
 
 /** Shows the student's held `booking`, or else the button that starts one. */
 export default function BookingFooter({ fair, employerId, booking, isStaff }) {
@@ -23,7 +15,9 @@ export default function BookingFooter({ fair, employerId, booking, isStaff }) {
   if (booking) {
     return (
       <>
-        <Caption text={t('detail.bookingCaption', { recruiterName: booking.recruiterName })} />
+        <Text variant="bodySmall" color="onSurfaceMuted" style={styles.caption}>
+          {t('detail.bookingCaption', { recruiterName: booking.recruiterName })}
+        </Text>
         <Button
           tone="success"
           icon="checkmark-circle"
@@ -38,7 +32,7 @@ export default function BookingFooter({ fair, employerId, booking, isStaff }) {
   return (
     <>
       {isDisabled && (
-        <Caption text={t(`detail.disabledReasons.${isStaff ? 'staff' : 'offline'}`)} />
+        <DisabledReason text={t(`detail.disabledReasons.${isStaff ? 'staff' : 'offline'}`)} />
       )}
       <Button
         icon="calendar-outline"

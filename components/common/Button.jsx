@@ -6,7 +6,13 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 function getAppearance({ colors, tones }, { variant, tone, disabled }) {
-  if (disabled) return { ...tones.neutral, foreground: { color: 'onSurfaceMuted' } };
+  if (disabled) {
+    return {
+      ...tones.neutral,
+      border: colors.outlineVariant,
+      foreground: { color: 'onSurfaceMuted' },
+    };
+  }
   if (tone) return { ...tones[tone], foreground: { tone } };
   if (variant === 'outlined') {
     return {

@@ -13,7 +13,7 @@ export default function CardSegment({ isFirst, isLast, children }) {
         styles.segment,
         { backgroundColor, borderColor },
         isFirst && styles.first,
-        isLast && styles.last,
+        isLast ? styles.last : styles.overlap,
       ]}
     >
       {children}
@@ -25,6 +25,8 @@ export default function CardSegment({ isFirst, isLast, children }) {
 const styles = StyleSheet.create({
   segment: { paddingHorizontal: CARD_PADDING, borderLeftWidth: 1, borderRightWidth: 1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  // Extends 1 point under the next row, because FlashList can leave a 1-pixel gap between rows.
+  overlap: { paddingBottom: 1, marginBottom: -1 },
   last: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: CARD_RADIUS,

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   content: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },
 });
