@@ -142,7 +142,7 @@ describe('pitch practice', () => {
     await pressButton('I’m done');
     await advanceTime(10_000);
 
-    expect(screen.getByText('24 seconds')).toBeOnTheScreen();
+    expect(screen.getByText('Done in 24 seconds')).toBeOnTheScreen();
   });
 
   it('signals the end of the 30 seconds once', async () => {
