@@ -102,7 +102,7 @@ class ProcessLauncher:
         os.kill(int(worker_pid), signal.SIGKILL)
 
     def close(self):
-        for process in self.processes:
+        for process in reversed(self.processes):
             with suppress(ProcessLookupError):
                 os.killpg(process.pid, signal.SIGKILL)
             process.wait()
