@@ -78,7 +78,7 @@ test.describe('import', () => {
     await pickOption(getButton(page, 'Name column: Choose a column'), 'Who');
     await expect(getVisibleText(page, 'Row 3: Width “wide” isn’t a number')).toBeVisible();
 
-    await getButton(page, 'Import 1 employer, skip 1').tap();
+    await getButton(page, 'Import 1 employer, leave out 1').tap();
 
     await expect(getRow(page, 'Ørsted')).toBeVisible();
     expect(await fetchDirectory(counselor, fair)).toMatchObject([{ boothCode: '007' }]);

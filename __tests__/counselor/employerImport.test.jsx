@@ -209,7 +209,7 @@ describe('the import', () => {
     await openPreview();
     expect(screen.getByText('Row 47: the employer name is empty')).toBeOnTheScreen();
 
-    await pressButton('Import 3 employers, skip 1');
+    await pressButton('Import 3 employers, leave out 1');
 
     expect(getListedValues('name')).toHaveLength(3);
   });

@@ -16,6 +16,14 @@ async function submitNewFair() {
   await pressButton('Create fair');
 }
 
+it('warns in a form that saving needs a connection', async () => {
+  const { setOnline } = await openHome('New fair');
+
+  await setOnline(false);
+
+  expect(screen.getByText('You’re offline. Reconnect to save.')).toBeOnTheScreen();
+});
+
 describe('a save that succeeds after its screen has closed', () => {
   async function discardForm() {
     await pressButton('Back');
