@@ -49,7 +49,7 @@ module.exports = defineConfig({
       command: [
         `${RUN_PYTHON} python -m dev.prepare --reset --no-seed && npx concurrently --kill-others`,
         `"${RUN_PYTHON} uvicorn config.asgi:application --port ${API_PORT} --log-level warning"`,
-        `"${RUN_PYTHON} celery --app config --quiet worker --beat --schedule celerybeat-schedule-e2e --concurrency 1"`,
+        `"${RUN_PYTHON} celery --app config --quiet worker --beat --concurrency 1"`,
       ].join(' '),
       env: SERVER_ENVIRONMENT,
       url: `${API_URL}/health`,
