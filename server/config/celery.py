@@ -29,6 +29,10 @@ app.conf.update(
             "schedule": 5,
             "options": {"expires": 60},
         },
+        "retry_file_deletions": {
+            "task": "fairday.tasks.retry_file_deletions",
+            "schedule": crontab(minute="30"),
+        },
         "delete_expired_credentials": {
             "task": "fairday.tasks.delete_expired_credentials",
             "schedule": crontab(minute="0"),

@@ -2,7 +2,7 @@
 
 from celery import shared_task
 
-from fairday.services import credential_cleanup, outbox, reminders
+from fairday.services import credential_cleanup, outbox, reminders, stored_files
 
 
 @shared_task
@@ -18,3 +18,8 @@ def send_outbox_messages() -> None:
 @shared_task
 def delete_expired_credentials() -> None:
     credential_cleanup.delete_expired_credentials()
+
+
+@shared_task
+def retry_file_deletions() -> None:
+    stored_files.retry_file_deletions()

@@ -9,4 +9,5 @@ from fairday.models import (  # noqa: F401
     notifications,
     planning,
     resumes,
+    stored_files,
 )
